@@ -1,0 +1,44 @@
+import { findDay, saveDay } from "../db/days";
+import { forecastOn } from "../db/forecast-hours";
+import { readingsOn } from "../db/readings";
+import { personalPoints } from "../heat/risk-score";
+import { revisedGoalMl } from "../hydration/water-goal";
+import { queryKeys, type Topic } from "../query-keys";
+import { replan } from "../reminders/replan";
+import type { Runtime } from "../runtime";
+import { dateKeyOf, type DateKey } from "../time/local-time";
+import { blankDay, dayMaxima } from "./day";
+
+/**
+ * Every change to the diary goes through here. The change and its days' summaries are written in
+ * one transaction; only then do the screens and the notifications follow.
+ */
+export function changeDiary(app: Runtime, topic: Topic, days: DateKey[], write: () => void): void {
+  app.db.transaction(() => {
+    write();
+    new Set(days).forEach((dateKey) => updateSummary(app, topic, dateKey));
+  });
+  void app.queryClient.invalidateQueries({ queryKey: queryKeys.topic(topic) });
+  void app.queryClient.invalidateQueries({ queryKey: queryKeys.days });
+  void replan(app);
+}
+
+function updateSummary(app: Runtime, topic: Topic, dateKey: DateKey): void {
+  const profile = app.settings.profile.getState();
+  const stored = findDay(app.db, dateKey);
+  const day = stored ?? blankDay(dateKey, profile);
+  // A past day keeps the profile and the goal that it had.
+  const followsProfile = !stored || dateKey === dateKeyOf(app.now());
+
+  if (followsProfile) {
+    day.personalPoints = personalPoints(profile);
+    day.limitMl = profile.fluidLimitMl;
+  }
+  if (topic === "heat" || !stored) {
+    const figures = [...readingsOn(app.db, dateKey), ...forecastOn(app.db, dateKey)];
+    Object.assign(day, dayMaxima(figures, day.personalPoints));
+  }
+  if (followsProfile) day.goalMl = revisedGoalMl(profile, day.maxRisk, day);
+
+  saveDay(app.db, day);
+}
