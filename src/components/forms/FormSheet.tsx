@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from "react";
+import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { layout } from "@/theme";
+
+type Props<Fields extends FieldValues, Answers> = {
+  title: string;
+  form: UseFormReturn<Fields, unknown, Answers>;
+  onSave: (answers: Answers) => Promise<void>;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** A sheet that closes once saved. It keeps what was typed after a failure, and asks before discarding. */
+export function FormSheet<Fields extends FieldValues, Answers>({
+  title,
+  form,
+  onSave,
+  onClose,
+  children,
+}: Props<Fields, Answers>): ReactNode {
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  const save = form.handleSubmit((answers) =>
+    onSave(answers).then(onClose, () =>
+      form.setError("root", { message: "Not saved. Try again." }),
+    ),
+  );
+
+  const saveActions = (
+    <>
+      {errors.root?.message ? (
+        <Notice icon="alert-circle" tone="extreme" text={errors.root.message} />
+      ) : null}
+      <Button large label="Save" disabled={isSubmitting} onPress={save} />
+    </>
+  );
+  const leaveActions = (
+    <>
+      <Text role="alert" variant="strong">
+        Discard your changes?
+      </Text>
+      <View style={layout.wrap}>
+        <Button grow look="soft" label="Keep editing" onPress={() => setIsLeaving(false)} />
+        <Button grow look="destructive" label="Discard" onPress={onClose} />
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet
+      title={title}
+      onClose={isDirty ? () => setIsLeaving(true) : onClose}
+      actions={isLeaving ? leaveActions : saveActions}
+    >
+      {children}
+    </Sheet>
+  );
+}

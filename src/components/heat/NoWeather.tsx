@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { Button } from "@/components/ui/Button";
+import { StateMessage } from "@/components/ui/StateMessage";
+import type { WeatherRefresh } from "@/hooks/use-weather-refresh";
+import { EnterReadingButton } from "./EnterReadingButton";
+
+export function NoWeather({
+  hasPlace,
+  refresh,
+}: {
+  hasPlace: boolean;
+  refresh: WeatherRefresh;
+}): ReactNode {
+  const navigation = useNavigation();
+  if (refresh.isLoading) {
+    return (
+      <StateMessage
+        icon="sun"
+        title="Checking the weather…"
+        text="With a thermometer, you needn't wait."
+      >
+        <EnterReadingButton />
+      </StateMessage>
+    );
+  }
+  if (!hasPlace) {
+    return (
+      <StateMessage
+        icon="map-pin"
+        title="Where are you?"
+        text="Set a location for its weather, or type what a thermometer shows."
+      >
+        <EnterReadingButton look="primary" />
+        <Button
+          grow
+          look="soft"
+          label="Set location"
+          onPress={() => navigation.navigate("Location")}
+        />
+      </StateMessage>
+    );
+  }
+  return (
+    <StateMessage
+      icon="cloud-off"
+      title="Weather unavailable"
+      text="Type the temperature and humidity to get your score."
+    >
+      <EnterReadingButton look="primary" />
+      <Button grow look="soft" label="Retry" onPress={refresh.pull} />
+    </StateMessage>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { CallButtons } from "@/components/emergency/CallButtons";
+import { ContactCards } from "@/components/emergency/ContactCards";
+import { FirstAid } from "@/components/emergency/FirstAid";
+import { WhereYouAre } from "@/components/emergency/WhereYouAre";
+import { Screen } from "@/components/frame/Screen";
+import { Card, CardTitle } from "@/components/ui/Card";
+import { Points } from "@/components/ui/Points";
+import { Text } from "@/components/ui/Text";
+import { COOL_PLACE_TIPS } from "@/lib/emergency/first-aid";
+import type { ScreenProps } from "@/navigation/routes";
+import { layout } from "@/theme";
+
+export function EmergencyScreen({ route }: ScreenProps<"Emergency">): ReactNode {
+  return (
+    <Screen title="Emergency" pinned={<CallButtons />}>
+      {route.params?.afterCheckIn ? (
+        <Text role="alert" variant="heading" ink="extreme" style={layout.centredText}>
+          These signs need medical help. Call now.
+        </Text>
+      ) : null}
+      <FirstAid />
+      <WhereYouAre />
+      <ContactCards />
+      <Card>
+        <CardTitle icon="umbrella" title="Find shade or a cool place" />
+        <Points points={COOL_PLACE_TIPS} />
+      </Card>
+    </Screen>
+  );
+}

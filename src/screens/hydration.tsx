@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { Screen } from "@/components/frame/Screen";
+import { AddDrinkButton } from "@/components/hydration/AddDrinkButton";
+import { DrinkList } from "@/components/hydration/DrinkList";
+import { GoalCard } from "@/components/hydration/GoalCard";
+import { WaterCard } from "@/components/hydration/WaterCard";
+import { WeekCard } from "@/components/hydration/WeekCard";
+import { useToday } from "@/hooks/use-now";
+
+export function HydrationScreen(): ReactNode {
+  const today = useToday();
+  return (
+    <Screen title="Hydration">
+      <WaterCard>
+        <AddDrinkButton label="Custom amount" dateKey={today} />
+      </WaterCard>
+      <DrinkList title="Today's drinks" dateKey={today} />
+      <WeekCard />
+      <GoalCard />
+    </Screen>
+  );
+}
