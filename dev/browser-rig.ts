@@ -30,7 +30,11 @@ export async function browserRig(): Promise<Rig> {
     databaseFile: await browserDatabase(),
     settingsStorage: AsyncStorage,
     location: locationStandIn(world, now),
-    notifications,
+    notifications: {
+      ...notifications,
+      // A native call never answers within the tap that made it.
+      access: () => new Promise((resolve) => setTimeout(resolve)).then(notifications.access),
+    },
     background: {
       define: () => undefined,
       start: async () => undefined,
@@ -43,6 +47,7 @@ export async function browserRig(): Promise<Rig> {
     },
     phone: {
       ...phone,
+      region: () => navigator.language.match(/-([A-Z]{2})\b/)?.[1] ?? null,
       openUrl: async (url) => window.alert(`A phone would open ${decodeURIComponent(url)}`),
       openSettings: async () => window.alert("A phone would open its settings"),
     },

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import type { CheckIn } from "@/lib/check-in/check-in";
 import { allCheckIns } from "@/lib/db/check-ins";
 import { allDays } from "@/lib/db/days";
@@ -19,9 +19,9 @@ export function useDay(dateKey: DateKey): Day {
   return dayFrom(useStored(queryKeys.days, allDays), dateKey, useSettings("profile"));
 }
 
-/** The last seven days, oldest first. */
+/** The last seven days, oldest first. Deferred, so that a tap shows its new total before all else. */
 export function useWeek(): Day[] {
-  const stored = useStored(queryKeys.days, allDays);
+  const stored = useDeferredValue(useStored(queryKeys.days, allDays));
   const profile = useSettings("profile");
   const today = useToday();
   return useMemo(
@@ -31,7 +31,7 @@ export function useWeek(): Day[] {
 }
 
 export function useDrinks(dateKey: DateKey): Drink[] {
-  return useStored(queryKeys.drinksOn(dateKey), (db) => drinksOn(db, dateKey));
+  return useDeferredValue(useStored(queryKeys.drinksOn(dateKey), (db) => drinksOn(db, dateKey)));
 }
 
 /** Those drunk or logged in the last hour, the last logged first. */

@@ -17,7 +17,6 @@ export function useStored<Data extends object>(
     queryFn,
     initialData: queryFn,
     staleTime: Infinity,
-    gcTime: 0,
     throwOnError: true,
   });
   // With initialData there is always data, which the library's types lose for a generic type.

@@ -1,4 +1,4 @@
-import { onlineManager, useQuery } from "@tanstack/react-query";
+import { onlineManager, useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 import { activePlace } from "@/lib/places/location-setting";
 import { queryKeys } from "@/lib/query-keys";
@@ -11,38 +11,40 @@ import { useSetting } from "./use-settings";
 
 const CHECK_EVERY = 5 * MINUTE;
 
-export type WeatherRefresh = {
-  isLoading: boolean;
-  isOffline: boolean;
-  /** Whether the user's own refresh is under way. */
-  isPulling: boolean;
-  pull: () => void;
-};
-
 /** Refreshes on launch, on return, on reconnecting, on a new place or day, and while in view. */
-export function useWeatherRefresh(): WeatherRefresh {
-  const app = useRuntime();
-  const place = useSetting("location", activePlace);
-  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
-
-  const queryKey = queryKeys.refresh(place, useToday());
-  const queryFn = (): Promise<RefreshOutcome> => refreshWeather(app);
-  const refresh = useQuery({
-    queryKey,
-    queryFn,
-    gcTime: 0,
-    refetchOnMount: false,
+export function useAutomaticRefresh(): void {
+  useQuery({
+    ...useRefreshQuery(),
+    enabled: true,
     refetchOnReconnect: true,
     refetchInterval: CHECK_EVERY,
   });
-  const pull = useAction(async () => {
+}
+
+/** The user's own refresh, which ignores the cache. Shaped as a RefreshControl's props. */
+export function useManualRefresh(): { refreshing: boolean; onRefresh: () => void } {
+  const { queryKey } = useRefreshQuery();
+  const { isPending, mutate } = useAction(async (app) => {
     app.queryClient.setQueryData(queryKey, await refreshWeather(app, { force: true }));
   }, "Couldn't save the weather");
+  return { refreshing: isPending, onRefresh: mutate };
+}
 
-  return {
-    isLoading: refresh.isPending || pull.isPending,
-    isOffline: !isOnline || refresh.isError || refresh.data === "unreachable",
-    isPulling: pull.isPending,
-    pull: pull.mutate,
-  };
+export function useIsOffline(): boolean {
+  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  // With the usual outcome as its placeholder, a refresh that goes well renders nothing again.
+  const { data, isError } = useQuery({ ...useRefreshQuery(), placeholderData: "current" });
+  return !isOnline || isError || data === "unreachable";
+}
+
+export function useIsFirstRefresh(): boolean {
+  return useQuery(useRefreshQuery()).isPending;
+}
+
+/** Disabled, so that a screen only watches the refresh. */
+function useRefreshQuery(): UseQueryOptions<RefreshOutcome> {
+  const app = useRuntime();
+  const queryKey = queryKeys.refresh(useSetting("location", activePlace), useToday());
+  const queryFn = (): Promise<RefreshOutcome> => refreshWeather(app);
+  return { queryKey, queryFn, enabled: false };
 }

@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
 import pLimit, { type LimitFunction } from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createDatabase, type Database } from "./db/database";
@@ -18,6 +18,9 @@ export type Runtime = Services & {
   /** A tapped notification, until the navigator has opened its screen. */
   tapped: StoreApi<{ kind: NotificationKind | null }>;
 };
+
+// By default a change reaches the screen through a timer, which on a phone costs a frame.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 const runtimes = new WeakMap<Services, Runtime>();
 

@@ -1,9 +1,11 @@
 import pTimeout from "p-timeout";
+import { findDay } from "./db/days";
 import { openToday } from "./diary/open-today";
 import { NewerVersionError } from "./newer-version-error";
 import { isOnboarded } from "./profile/profile";
 import type { Runtime } from "./runtime";
 import { SECOND } from "./time/durations";
+import { dateKeyOf } from "./time/local-time";
 
 const SETTINGS_DEADLINE = 5 * SECOND;
 
@@ -15,7 +17,9 @@ export function startUp(app: Runtime): Promise<"ready" | StartFault> {
     const errors = (await loadSettings(app)).map(({ error }) => error);
     if (errors.length > 0) return faultOf(errors, "settings");
     try {
-      if (isOnboarded(app.settings.profile.getState())) openToday(app);
+      const hasUser = isOnboarded(app.settings.profile.getState());
+      // Only the day's first launch has anything to write before Today can be drawn.
+      if (hasUser && !findDay(app.db, dateKeyOf(app.now()))) openToday(app);
       return "ready";
     } catch (error) {
       return faultOf([error], "diary");

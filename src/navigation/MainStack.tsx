@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ReadingSheetHost } from "@/components/heat/EnterReadingButton";
+import { Deferred } from "@/components/ui/Deferred";
 import { useUpkeep } from "@/hooks/use-upkeep";
 import { AboutScreen } from "@/screens/about";
 import { CheckInScreen } from "@/screens/check-in";
@@ -34,7 +35,9 @@ export function MainStack(): ReactNode {
         <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
         <Stack.Screen name="About" getComponent={() => AboutScreen} />
       </Stack.Navigator>
-      <Upkeep />
+      <Deferred>
+        <Upkeep />
+      </Deferred>
     </ReadingSheetHost>
   );
 }

@@ -3,16 +3,21 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { DayCard } from "@/components/diary/DayCard";
 import { Screen } from "@/components/frame/Screen";
+import { Deferred } from "@/components/ui/Deferred";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { useWeek } from "@/hooks/use-diary";
 import { useToday } from "@/hooks/use-now";
 import { layout } from "@/theme";
 
+const DRAWN_FIRST = 4;
+
 export function DiaryScreen(): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const newestFirst = [...useWeek()].reverse();
+  const cards = useWeek()
+    .map((day) => <DayCard key={day.dateKey} day={day} today={today} />)
+    .reverse();
   return (
     <Screen title="Diary">
       <View style={layout.wrap}>
@@ -30,12 +35,13 @@ export function DiaryScreen(): ReactNode {
           onPress={() => navigation.navigate("CheckIn")}
         />
       </View>
-      {newestFirst.map((day) => (
-        <DayCard key={day.dateKey} day={day} today={today} />
-      ))}
-      <Text variant="small" ink="neutral" style={layout.centredText}>
-        Older days are deleted. Export a PDF to keep them.
-      </Text>
+      {cards.slice(0, DRAWN_FIRST)}
+      <Deferred>
+        {cards.slice(DRAWN_FIRST)}
+        <Text variant="small" ink="neutral" style={layout.centredText}>
+          Older days are deleted. Export a PDF to keep them.
+        </Text>
+      </Deferred>
     </Screen>
   );
 }

@@ -2,9 +2,10 @@ import type { ReactNode } from "react";
 import { Screen } from "@/components/frame/Screen";
 import { AddDrinkButton } from "@/components/hydration/AddDrinkButton";
 import { DrinkList } from "@/components/hydration/DrinkList";
-import { GoalCard } from "@/components/hydration/GoalCard";
+
 import { WaterCard } from "@/components/hydration/WaterCard";
-import { WeekCard } from "@/components/hydration/WeekCard";
+import { WeekAndGoal } from "@/components/hydration/WeekAndGoal";
+import { Deferred } from "@/components/ui/Deferred";
 import { useToday } from "@/hooks/use-now";
 
 export function HydrationScreen(): ReactNode {
@@ -15,8 +16,9 @@ export function HydrationScreen(): ReactNode {
         <AddDrinkButton label="Custom amount" dateKey={today} />
       </WaterCard>
       <DrinkList title="Today's drinks" dateKey={today} />
-      <WeekCard />
-      <GoalCard />
+      <Deferred>
+        <WeekAndGoal />
+      </Deferred>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { Screen } from "@/components/frame/Screen";
 import { DeleteAllRow } from "@/components/settings/DeleteAllRow";
 import { EmergencySection } from "@/components/settings/EmergencySection";
 import { YouSection } from "@/components/settings/YouSection";
+import { Deferred } from "@/components/ui/Deferred";
 import { List } from "@/components/ui/List";
 import { Row } from "@/components/ui/Row";
 import { useNotificationAccess } from "@/hooks/use-notification-access";
@@ -34,11 +35,13 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate("Reminders")}
         />
       </List>
-      <EmergencySection />
-      <List title="Noonshade">
-        <Row icon="info" title="About" onPress={() => navigation.navigate("About")} />
-        <DeleteAllRow />
-      </List>
+      <Deferred>
+        <EmergencySection />
+        <List title="Noonshade">
+          <Row icon="info" title="About" onPress={() => navigation.navigate("About")} />
+          <DeleteAllRow />
+        </List>
+      </Deferred>
     </Screen>
   );
 }

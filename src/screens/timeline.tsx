@@ -5,6 +5,7 @@ import { Screen } from "@/components/frame/Screen";
 import { NoWeather } from "@/components/heat/NoWeather";
 import { OfflineBanner } from "@/components/heat/OfflineBanner";
 import { DayOutlook } from "@/components/timeline/DayOutlook";
+import { Deferred } from "@/components/ui/Deferred";
 import { Choice } from "@/components/ui/Choice";
 import { List } from "@/components/ui/List";
 import { WorkRow } from "@/components/work/WorkRow";
@@ -12,7 +13,7 @@ import { useReadings } from "@/hooks/use-diary";
 import { useHeat } from "@/hooks/use-heat";
 import { useNow, useToday } from "@/hooks/use-now";
 import { useSetting } from "@/hooks/use-settings";
-import { useWeatherRefresh } from "@/hooks/use-weather-refresh";
+import { useManualRefresh } from "@/hooks/use-weather-refresh";
 import { daytimePoints, type ForecastDay } from "@/lib/heat/hours";
 import { personalPoints } from "@/lib/heat/risk-score";
 
@@ -21,7 +22,7 @@ const DAYS: Record<ForecastDay, string> = { today: "Today", tomorrow: "Tomorrow"
 export function TimelineScreen(): ReactNode {
   const now = useNow();
   const heat = useHeat();
-  const refresh = useWeatherRefresh();
+  const refresh = useManualRefresh();
   const points = useSetting("profile", personalPoints);
   const [chosenDay, setChosenDay] = useState<ForecastDay>("today");
 
@@ -32,20 +33,19 @@ export function TimelineScreen(): ReactNode {
   );
 
   return (
-    <Screen
-      title="Timeline"
-      refreshControl={<RefreshControl refreshing={refresh.isPulling} onRefresh={refresh.pull} />}
-    >
+    <Screen title="Timeline" refreshControl={<RefreshControl {...refresh} />}>
       {hasForecast("tomorrow") ? (
         <Choice hideLabel label="Day" options={DAYS} value={day} onChange={setChosenDay} />
       ) : null}
-      {refresh.isOffline && hasForecast(day) ? <OfflineBanner readings={heat.readings} /> : null}
+      {hasForecast(day) ? <OfflineBanner readings={heat.readings} /> : null}
       <DayOutlook heat={heat} day={day} typed={typed} />
       <ReadingList title="Your readings" readings={typed} personalPoints={points} />
-      {hasForecast(day) ? null : <NoWeather hasPlace={heat.place !== null} refresh={refresh} />}
-      <List>
-        <WorkRow />
-      </List>
+      {hasForecast(day) ? null : <NoWeather hasPlace={heat.place !== null} />}
+      <Deferred>
+        <List>
+          <WorkRow />
+        </List>
+      </Deferred>
     </Screen>
   );
 }

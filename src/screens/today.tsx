@@ -11,45 +11,38 @@ import { PlaceLine } from "@/components/today/PlaceLine";
 import { ScoreHero } from "@/components/today/ScoreHero";
 import { UnderWay } from "@/components/today/UnderWay";
 import { WarmNightCard } from "@/components/today/WarmNightCard";
+import { Deferred } from "@/components/ui/Deferred";
 import { useHeat } from "@/hooks/use-heat";
-import { useWeatherRefresh } from "@/hooks/use-weather-refresh";
+import { useManualRefresh } from "@/hooks/use-weather-refresh";
 import { useColors } from "@/theme";
 
 export function TodayScreen(): ReactNode {
   const colors = useColors();
   const heat = useHeat();
-  const refresh = useWeatherRefresh();
+  const refresh = useManualRefresh();
   const [lead, ...others] = heat.readings;
 
   return (
     <TallScreen
       testID="today-scroll"
       title="Today"
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPulling}
-          onRefresh={refresh.pull}
-          tintColor={colors.ink.onBand}
-        />
-      }
+      refreshControl={<RefreshControl {...refresh} tintColor={colors.ink.onBand} />}
       onBand={
         <>
           <PlaceLine />
-          {lead ? <ScoreHero lead={lead} refresh={refresh} /> : null}
+          {lead ? <ScoreHero lead={lead} {...refresh} /> : null}
         </>
       }
     >
       <UnderWay />
-      {lead ? (
-        <AdviceCard lead={lead} heat={heat} isOffline={refresh.isOffline} />
-      ) : (
-        <NoWeather hasPlace={heat.place !== null} refresh={refresh} />
-      )}
+      {lead ? <AdviceCard lead={lead} heat={heat} /> : <NoWeather hasPlace={heat.place !== null} />}
       <WaterCard />
-      <OtherReadings readings={others} />
-      <CautionsCard readings={heat.readings} />
-      <WarmNightCard hours={heat.hours} />
-      <HelpList lead={lead} />
+      <Deferred>
+        <OtherReadings readings={others} />
+        <CautionsCard readings={heat.readings} />
+        <WarmNightCard hours={heat.hours} />
+        <HelpList lead={lead} />
+      </Deferred>
     </TallScreen>
   );
 }

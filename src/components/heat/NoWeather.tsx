@@ -2,18 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
 import { StateMessage } from "@/components/ui/StateMessage";
-import type { WeatherRefresh } from "@/hooks/use-weather-refresh";
+import { useIsFirstRefresh, useManualRefresh } from "@/hooks/use-weather-refresh";
 import { EnterReadingButton } from "./EnterReadingButton";
 
-export function NoWeather({
-  hasPlace,
-  refresh,
-}: {
-  hasPlace: boolean;
-  refresh: WeatherRefresh;
-}): ReactNode {
+export function NoWeather({ hasPlace }: { hasPlace: boolean }): ReactNode {
   const navigation = useNavigation();
-  if (refresh.isLoading) {
+  const isFirstRefresh = useIsFirstRefresh();
+  const { refreshing, onRefresh } = useManualRefresh();
+  if (isFirstRefresh || refreshing) {
     return (
       <StateMessage
         icon="sun"
@@ -48,7 +44,7 @@ export function NoWeather({
       text="Type the temperature and humidity to get your score."
     >
       <EnterReadingButton look="primary" />
-      <Button grow look="soft" label="Retry" onPress={refresh.pull} />
+      <Button grow look="soft" label="Retry" onPress={onRefresh} />
     </StateMessage>
   );
 }

@@ -63,7 +63,7 @@ export function DrinkList({ title, dateKey }: { title: string; dateKey: DateKey 
               }
             />
           ) : (
-            <DrinkRow key={drink.id} drink={drink} onEdit={setEditing} onDelete={remove.mutate} />
+            <DrinkRow key={drink.id} {...drink} onEdit={setEditing} onDelete={remove.mutate} />
           ),
         )}
       </List>

@@ -1,69 +1,32 @@
-import { useRef, type ReactNode } from "react";
-import { View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { memo, type ReactNode } from "react";
+import { Deferred } from "@/components/ui/Deferred";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
-import { Text } from "@/components/ui/Text";
+import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { useUnits } from "@/hooks/use-settings";
 import type { Drink } from "@/lib/hydration/drink";
 import { formatVolume } from "@/lib/units";
-import { space, themedStyles } from "@/theme";
 
-const SWIPE_TO_DELETE = 80;
+type Props = Drink & { onEdit: (drink: Drink) => void; onDelete: (drink: Drink) => void };
 
-type Props = { drink: Drink; onEdit: (drink: Drink) => void; onDelete: (drink: Drink) => void };
-
-export function DrinkRow({ drink, onEdit, onDelete }: Props): ReactNode {
-  const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
+/** The drink comes as separate props, so that a row that was only read again isn't drawn again. */
+export const DrinkRow = memo(function DrinkRow({ onEdit, onDelete, ...drink }: Props): ReactNode {
   const amount = formatVolume(drink.amountMl, useUnits());
-
-  const deleteBySwipe = (): void => {
-    // If the delete fails, the row must not stay open as though it had worked.
-    swipeable.current?.close();
-    onDelete(drink);
-  };
-  const underneath = (): ReactNode => (
-    <View aria-hidden style={styles.underneath}>
-      <Text variant="strong" ink="onFill">
-        Delete
-      </Text>
-    </View>
+  const remove = (): void => onDelete(drink);
+  const row = (
+    <Row
+      testID="drink-row"
+      title={amount}
+      value={drink.time}
+      onPress={() => onEdit(drink)}
+      accessory={
+        <IconButton icon="trash-2" label={`Delete ${amount} at ${drink.time}`} onPress={remove} />
+      }
+    />
   );
-
   return (
-    <Swipeable
-      ref={swipeable}
-      rightThreshold={SWIPE_TO_DELETE}
-      overshootRight={false}
-      renderRightActions={underneath}
-      onSwipeableOpen={deleteBySwipe}
-      childrenContainerStyle={styles.row}
-    >
-      <Row
-        testID="drink-row"
-        icon="droplet"
-        tone="water"
-        title={amount}
-        value={drink.time}
-        onPress={() => onEdit(drink)}
-        accessory={
-          <IconButton
-            icon="trash-2"
-            label={`Delete ${amount} at ${drink.time}`}
-            onPress={() => onDelete(drink)}
-          />
-        }
-      />
-    </Swipeable>
+    <Deferred meanwhile={row}>
+      <SwipeToDelete onDelete={remove}>{row}</SwipeToDelete>
+    </Deferred>
   );
-}
-
-const useStyles = themedStyles((colors) => ({
-  row: { backgroundColor: colors.card },
-  underneath: {
-    justifyContent: "center",
-    paddingHorizontal: space.xl,
-    backgroundColor: colors.fill.danger,
-  },
-}));
+});

@@ -1,16 +1,14 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Card, CardTitle } from "@/components/ui/Card";
 import { Sum } from "@/components/ui/Sum";
-import { useDay } from "@/hooks/use-diary";
-import { useToday } from "@/hooks/use-now";
 import { useSettings } from "@/hooks/use-settings";
+import type { Day } from "@/lib/diary/day";
 import { goalSteps } from "@/lib/hydration/goal-steps";
 import { isGoalTheLimit } from "@/lib/hydration/progress";
 import { formatVolume } from "@/lib/units";
 
-export function GoalCard(): ReactNode {
+export const GoalCard = memo(function GoalCard({ day }: { day: Day }): ReactNode {
   const profile = useSettings("profile");
-  const day = useDay(useToday());
   const format = (ml: number): string => formatVolume(ml, profile.units);
   return (
     <Card testID="goal-steps">
@@ -25,4 +23,4 @@ export function GoalCard(): ReactNode {
       />
     </Card>
   );
-}
+});

@@ -29,13 +29,6 @@ function PresetButton({ serving }: { serving: Serving }): ReactNode {
     app.feedback.haptic();
   }, "Couldn't save that drink");
   return (
-    <Button
-      large
-      grow
-      look="water"
-      label={`+${name}`}
-      aria-label={`Add ${name}`}
-      onPress={log.mutate}
-    />
+    <Button large look="water" label={`+${name}`} aria-label={`Add ${name}`} onPress={log.mutate} />
   );
 }

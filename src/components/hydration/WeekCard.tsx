@@ -1,19 +1,17 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Card, CardTitle } from "@/components/ui/Card";
 import { Figures } from "@/components/ui/Figures";
-import { useDay, useWeek } from "@/hooks/use-diary";
-import { useToday } from "@/hooks/use-now";
 import { useUnits } from "@/hooks/use-settings";
-import { isGoalTheLimit } from "@/lib/hydration/progress";
+import type { Day } from "@/lib/diary/day";
 import { weekStats } from "@/lib/hydration/week-stats";
 import { formatVolume } from "@/lib/units";
 import { WeekChart } from "./WeekChart";
 
-export function WeekCard(): ReactNode {
+type Props = { week: Day[]; isLimited: boolean };
+
+export const WeekCard = memo(function WeekCard({ week, isLimited }: Props): ReactNode {
   const units = useUnits();
-  const week = useWeek();
   const stats = weekStats(week);
-  const isLimited = isGoalTheLimit(useDay(useToday()));
 
   const average = {
     name: "Daily average",
@@ -42,4 +40,4 @@ export function WeekCard(): ReactNode {
       <Figures figures={[average, ...counts]} />
     </Card>
   );
-}
+});

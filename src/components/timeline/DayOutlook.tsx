@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { Deferred } from "@/components/ui/Deferred";
 import { Notice } from "@/components/ui/Notice";
 import type { Heat } from "@/hooks/use-heat";
 import { useNow } from "@/hooks/use-now";
@@ -56,8 +57,10 @@ export function DayOutlook({ heat, day, typed }: Props): ReactNode {
         peak={peak}
         onPeakPress={openPeak}
       />
-      {hasForecast ? <PeakSummary peak={peak} day={day} onPress={openPeak} /> : null}
-      <SafeWindows points={points} readings={heat.readings} />
+      <Deferred>
+        {hasForecast ? <PeakSummary peak={peak} day={day} onPress={openPeak} /> : null}
+        <SafeWindows points={points} readings={heat.readings} />
+      </Deferred>
     </>
   );
 }

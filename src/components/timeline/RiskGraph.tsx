@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Deferred } from "@/components/ui/Deferred";
 import { Card, CardTitle, useCardInnerWidth } from "@/components/ui/Card";
 import { Tappable } from "@/components/ui/Tappable";
 import { Text } from "@/components/ui/Text";
@@ -52,21 +53,23 @@ export function RiskGraph({ detail, points, typed, isToday, peak, onPeakPress }:
           />
           <GraphAxes scale={scale} nowTime={nowTime} />
         </View>
-        {points.map((hour) => (
-          <Tappable
-            key={hour.at}
-            aria-label={`${hour.time}, ${formatScore(hour.score)}`}
-            onPress={() => setTouchedAt(hour.at)}
-            style={[
-              styles.hour,
-              {
-                top: scale.y(MAX_SCORE),
-                left: scale.x(hour.time) - scale.hourWidth / 2,
-                width: scale.hourWidth,
-              },
-            ]}
-          />
-        ))}
+        <Deferred>
+          {points.map((hour) => (
+            <Tappable
+              key={hour.at}
+              aria-label={`${hour.time}, ${formatScore(hour.score)}`}
+              onPress={() => setTouchedAt(hour.at)}
+              style={[
+                styles.hour,
+                {
+                  top: scale.y(MAX_SCORE),
+                  left: scale.x(hour.time) - scale.hourWidth / 2,
+                  width: scale.hourWidth,
+                },
+              ]}
+            />
+          ))}
+        </Deferred>
       </View>
       {typed.length > 0 ? (
         <Text variant="caption" ink="neutral">

@@ -13,9 +13,9 @@ import { outdoorInsight } from "@/lib/heat/insight";
 import type { CurrentReading } from "@/lib/weather/current-readings";
 import { layout } from "@/theme";
 
-type Props = { lead: CurrentReading; heat: Heat; isOffline: boolean };
+type Props = { lead: CurrentReading; heat: Heat };
 
-export function AdviceCard({ lead, heat, isOffline }: Props): ReactNode {
+export function AdviceCard({ lead, heat }: Props): ReactNode {
   const navigation = useNavigation();
   const insight = outdoorInsight(heat.hours, heat.readings, useNow());
   const advice = lead.isFresh
@@ -24,7 +24,7 @@ export function AdviceCard({ lead, heat, isOffline }: Props): ReactNode {
 
   return (
     <Card>
-      {isOffline ? <OfflineBanner readings={heat.readings} /> : null}
+      <OfflineBanner readings={heat.readings} />
       <View style={layout.tightStack}>
         <Text testID="today-advice" variant="strong">
           {advice}

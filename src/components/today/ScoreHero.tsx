@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { useNow } from "@/hooks/use-now";
 import { useUnits } from "@/hooks/use-settings";
-import type { WeatherRefresh } from "@/hooks/use-weather-refresh";
+import { useIsOffline } from "@/hooks/use-weather-refresh";
 import { formatFeelsLike, formatHumidity, formatUv } from "@/lib/heat/heat-wording";
 import { formatScore, riskLabel } from "@/lib/heat/risk-label";
 import { formatTemperature } from "@/lib/units";
@@ -14,16 +14,13 @@ import type { CurrentReading } from "@/lib/weather/current-readings";
 import { readingCaption } from "@/lib/weather/reading-wording";
 import { layout, radius, space, useColors } from "@/theme";
 
-export function ScoreHero({
-  lead,
-  refresh,
-}: {
-  lead: CurrentReading;
-  refresh: WeatherRefresh;
-}): ReactNode {
+type Props = { lead: CurrentReading; refreshing: boolean; onRefresh: () => void };
+
+export function ScoreHero({ lead, refreshing, onRefresh }: Props): ReactNode {
+  const isOffline = useIsOffline();
   const colors = useColors();
   const units = useUnits();
-  const isGreyed = !lead.isFresh || (refresh.isOffline && lead.origin === "weather");
+  const isGreyed = !lead.isFresh || (isOffline && lead.origin === "weather");
   const labelColor = colors.bright[isGreyed ? "neutral" : riskTone(lead.score)];
 
   return (
@@ -52,8 +49,8 @@ export function ScoreHero({
           icon="refresh-cw"
           ink="onBandSoft"
           label="Refresh weather"
-          disabled={refresh.isPulling}
-          onPress={refresh.pull}
+          disabled={refreshing}
+          onPress={onRefresh}
         />
       </View>
       <Text testID="today-source" variant="small" ink="onBandSoft" style={styles.source}>

@@ -1,5 +1,5 @@
 import Feather from "@expo/vector-icons/Feather";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColors, type Ink, type Tone } from "@/theme";
 
@@ -7,9 +7,9 @@ export type IconName = keyof typeof Feather.glyphMap;
 
 type Props = { name: IconName; ink?: Ink; size?: number };
 
-export function Icon({ name, ink = "neutral", size = 20 }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, ink = "neutral", size = 20 }: Props): ReactNode {
   return <Feather aria-hidden name={name} size={size} color={useColors().ink[ink]} />;
-}
+});
 
 export function IconSquare({ name, tone = "action" }: { name: IconName; tone?: Tone }): ReactNode {
   return (

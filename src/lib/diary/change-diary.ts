@@ -18,8 +18,11 @@ export function changeDiary(app: Runtime, topic: Topic, days: DateKey[], write: 
     write();
     new Set(days).forEach((dateKey) => updateSummary(app, topic, dateKey));
   });
-  void app.queryClient.invalidateQueries({ queryKey: queryKeys.topic(topic) });
-  void app.queryClient.invalidateQueries({ queryKey: queryKeys.days });
+  for (const queryKey of [queryKeys.topic(topic), queryKeys.days]) {
+    // What no screen is showing is dropped, or it would flash by when one opens.
+    app.queryClient.removeQueries({ queryKey, type: "inactive" });
+    void app.queryClient.invalidateQueries({ queryKey });
+  }
   void replan(app);
 }
 

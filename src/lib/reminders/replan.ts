@@ -24,12 +24,13 @@ const DEADLINE = 15 * SECOND;
 export function replan(app: Runtime): Promise<void> {
   return inTurn(app, async () => {
     const { settings, db, notifications } = app;
-    const access = await notifications.access();
-    const profile = settings.profile.getState();
-    if (!isOnboarded(profile)) return;
-
+    if (!isOnboarded(settings.profile.getState())) return;
     const wasWiped = watchForWipe(app);
+    const access = await notifications.access();
+    if (wasWiped()) return;
+
     const now = app.now();
+    const profile = settings.profile.getState();
     const reminders = settings.reminders.getState();
     const log = settings.planLog.getState();
     const heat = storedHeat(db, activePlace(settings.location.getState()), profile);
