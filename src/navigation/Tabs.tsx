@@ -3,14 +3,16 @@ import {
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
 import { DiaryScreen } from "@/screens/diary";
 import { HydrationScreen } from "@/screens/hydration";
 import { SettingsScreen } from "@/screens/settings";
 import { TimelineScreen } from "@/screens/timeline";
 import { TodayScreen } from "@/screens/today";
-import { size, typeScale, useColors } from "@/theme";
+import { size, space } from "@/theme";
 import type { TabRoutes } from "./routes";
 import { guarded, NO_HEADER } from "./stack";
 
@@ -25,7 +27,6 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 };
 
 export function Tabs(): ReactNode {
-  const colors = useColors();
   const height = size.largeTarget + useSafeAreaInsets().bottom;
   const options = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
     ...NO_HEADER,
@@ -33,10 +34,19 @@ export function Tabs(): ReactNode {
     tabBarIcon: ({ focused }) => (
       <Icon name={ICONS[name]} ink={focused ? "action" : "neutral"} size={22} />
     ),
-    tabBarInactiveTintColor: colors.ink.neutral,
+    tabBarAccessibilityLabel: name,
+    tabBarLabelPosition: "below-icon",
     // Five labels can't grow across a phone. iOS enlarges one on a long press.
-    tabBarAllowFontScaling: false,
-    tabBarLabelStyle: typeScale.caption,
+    tabBarLabel: ({ focused }) => (
+      <Text
+        variant="caption"
+        ink={focused ? "action" : "neutral"}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {name}
+      </Text>
+    ),
     tabBarStyle: { height },
   });
 
@@ -50,3 +60,6 @@ export function Tabs(): ReactNode {
     </Tab.Navigator>
   );
 }
+
+// On the narrowest phones, "Hydration" needs its tab's padding too.
+const styles = StyleSheet.create({ label: { marginHorizontal: -space.xs } });

@@ -31,7 +31,7 @@ export function DiaryScreen(): ReactNode {
           grow
           look="soft"
           icon="heart"
-          label="How do you feel?"
+          label="Check in"
           onPress={() => navigation.navigate("CheckIn")}
         />
       </View>

@@ -24,7 +24,7 @@ test("a High reading outdoors overrules a safe forecast for this hour", () => {
 
 test("with no window left, the lowest-risk hour keeps its own label", () => {
   expect(outdoorInsight(scoredHours("18:00", [90, 85, 80]), [], at("18:30"))).toBe(
-    "No safe window left today. Stay indoors, somewhere cool. Lowest risk: 20:00 (80, Extreme)",
+    "No safe window left today. Stay indoors, somewhere cool.\nLowest risk: 20:00 (80, Extreme)",
   );
 });
 

@@ -39,7 +39,7 @@ export function outdoorInsight(
   if (!lowest) return ahead ?? null;
   const shelter = shelterAdvice(readings);
   const next = ahead ?? `Lowest risk: ${lowest.time}${clock} (${formatScore(lowest.score)})`;
-  return `No safe window left today. ${shelter} ${next}`;
+  return `No safe window left today. ${shelter}\n${next}`;
 }
 
 /** A reading that says it is unsafe outside now overrules the forecast for this hour. */

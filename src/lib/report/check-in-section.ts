@@ -22,7 +22,9 @@ export function checkInSection({ days, checkIns, units }: Report): string {
 }
 
 function row(group: CheckIn[], units: Units): string {
-  const words = new Set(group.flatMap((checkIn) => feelingWords(checkIn, units)));
+  const unwell = group.filter((checkIn) => triage(checkIn) !== "fine");
+  const telling = unwell.length > 0 ? unwell : group;
+  const words = new Set(telling.flatMap((checkIn) => feelingWords(checkIn, units)));
   const mark = group.some((checkIn) => triage(checkIn) === "call") ? "▲ " : "";
   return `<tr><th>${when(group)}<small>${risk(group)}</small></th><td>${mark}${[...words].join("; ")}</td></tr>`;
 }

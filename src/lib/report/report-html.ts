@@ -12,7 +12,7 @@ export function reportHtml(report: Report): string {
   <head>
     <meta charset="utf-8">
     <title>Noonshade heat diary</title>
-    <style>${reportStyles(report.paper)}</style>
+    <style>${reportStyles(report)}</style>
   </head>
   <body>
     ${headingSection(report)}
