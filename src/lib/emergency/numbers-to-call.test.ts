@@ -17,6 +17,13 @@ test("GPS comes before the phone's region", () => {
   expect(offered({ fix: THAI })).toEqual([["1669"], []]);
 });
 
+test("close to a border, both countries are offered", () => {
+  expect(offered({ fix: { countryCode: "MY", neighbourCode: "TH" } })).toEqual([
+    ["999", "1669"],
+    [],
+  ]);
+});
+
 test("GPS over a day old no longer counts", () => {
   expect(offered({ fix: THAI, fixedAt: NOW - 25 * HOUR })).toEqual([["999"], []]);
 });

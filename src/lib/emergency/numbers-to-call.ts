@@ -27,8 +27,13 @@ function likelyCountries(
   region: string | null,
   now: number,
 ): (string | null)[] {
-  const byGps = recentFix(location, DAY, now)?.countryCode;
-  if (byGps) return [byGps];
+  const fix = recentFix(location, DAY, now);
+  if (fix?.countryCode) {
+    const { countryCode, neighbourCode } = fix;
+    const doesBorderMatter =
+      neighbourCode && ambulanceNumber(neighbourCode) !== ambulanceNumber(countryCode);
+    return doesBorderMatter ? [countryCode, neighbourCode] : [countryCode];
+  }
   // A saved city abroad may be where the phone is, or only somewhere that was looked at.
   const byCity = location.city?.countryCode;
   return byCity && byCity !== region ? [region, byCity] : [region];

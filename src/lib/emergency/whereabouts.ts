@@ -12,10 +12,12 @@ export async function findWhereabouts(app: Runtime): Promise<Whereabouts | null>
   if (!position) return null;
 
   const place = namePosition(position);
+  // Close to a border, the nearest town may be on the other side.
+  const area = place.neighbourCode ? null : regionAndCountry(place);
   const accuracy = position.accuracyM ? `, to within ${Math.ceil(position.accuracyM)} m` : "";
   return {
     at: position.at,
-    place: [place.placeName, regionAndCountry(place)].filter(Boolean).join(", "),
+    place: [place.placeName, area].filter(Boolean).join(", "),
     coordinates: `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}`,
     quality: `GPS at ${clockTimeOf(position.at)}${accuracy}`,
   };

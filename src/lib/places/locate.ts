@@ -3,14 +3,17 @@ import { watchForWipe } from "../privacy/watch-for-wipe";
 import type { Runtime } from "../runtime";
 import type { Position, Precision } from "../services";
 import { SECOND } from "../time/durations";
+import { distanceKm } from "./distance";
 import type { LocationSetting } from "./location-setting";
 import { namePosition } from "./name-position";
-import { distanceKm, type Place } from "./place";
+import type { Place } from "./place";
 
 // Location requests have no timeout of their own.
 const DEADLINE: Record<Precision, number> = { rough: 8 * SECOND, exact: 20 * SECOND };
-// A walk across a work site is no move: it must not cost an offline user the stored forecast.
-const SAME_PLACE_KM = 3;
+// Closer than the stored fix was rounded, so there is no need to load the city list.
+const SAME_SPOT_KM = 1;
+// A trip across town is no move: it must not cost an offline user the stored forecast.
+const SAME_WEATHER_KM = 10;
 
 /** Asks where the phone is and saves the place, rounded. Returns the position as it came. */
 export async function updateFix(
@@ -28,13 +31,10 @@ export async function updateFix(
     await location.remember({ gps: answer });
     return null;
   }
-  const { fix } = location.getState();
-  const hasMoved = !fix || distanceKm(fix, answer) > SAME_PLACE_KM;
-  await location.remember({
-    gps: "found",
-    fix: hasMoved ? namePosition(answer) : fix,
-    fixedAt: answer.at,
-  });
+  let { fix, area } = location.getState();
+  if (!fix || distanceKm(fix, answer) > SAME_SPOT_KM) fix = namePosition(answer);
+  if (!area || distanceKm(area, answer) > SAME_WEATHER_KM) area = fix;
+  await location.remember({ gps: "found", fix, fixedAt: answer.at, area });
   return answer;
 }
 

@@ -1,13 +1,15 @@
 import { z } from "zod/v3";
 import { isWithin } from "../time/durations";
-import { placeSchema, type Place } from "./place";
+import { fixSchema, placeSchema, type Fix, type Place } from "./place";
 
 export const locationSchema = z.object({
   mode: z.enum(["gps", "manual"]),
   city: placeSchema.nullable(),
   /** Where GPS last placed the phone, and when. */
-  fix: placeSchema.nullable(),
+  fix: fixSchema.nullable(),
   fixedAt: z.number(),
+  /** The fix that the weather is for. It lags behind short trips. */
+  area: placeSchema.nullable(),
   /** The last attempt: "lost" got no position, "off" was refused or location is switched off. */
   gps: z.enum(["found", "lost", "off"]),
 });
@@ -15,8 +17,8 @@ export const locationSchema = z.object({
 export type LocationSetting = z.infer<typeof locationSchema>;
 
 /** The place whose weather is shown. */
-export function activePlace({ mode, city, fix, gps }: LocationSetting): Place | null {
-  return mode === "gps" && gps !== "off" ? (fix ?? city) : city;
+export function activePlace({ mode, city, area, gps }: LocationSetting): Place | null {
+  return mode === "gps" && gps !== "off" ? (area ?? city) : city;
 }
 
 /** The place's name, and why, when it may not be where the phone is. */
@@ -31,6 +33,6 @@ export function recentFix(
   { fix, fixedAt }: LocationSetting,
   maxAge: number,
   now: number,
-): Place | null {
+): Fix | null {
   return isWithin(maxAge, fixedAt, now) ? fix : null;
 }

@@ -19,7 +19,21 @@ test("a position some way off is near its town", () => {
 });
 
 test("a remote position gives its distance", () => {
-  expect(namePosition({ lat: -25.3, lon: 131 }).placeName).toBe("340 km from Alice Springs");
+  expect(namePosition({ lat: -25.3, lon: 131 }).placeName).toBe("160 km from Pukatja");
+});
+
+test.each([
+  ["Hatta", 24.8, 56.12, "AE"],
+  ["Koh Lipe", 6.49, 99.3, "TH"],
+  ["Nuweiba", 29.03, 34.66, "EG"],
+  ["Kasane", -17.8, 25.15, "BW"],
+])("%s, by a border, is offered its own country", (_, lat, lon, country) => {
+  const { countryCode, neighbourCode } = namePosition({ lat, lon });
+  expect([countryCode, neighbourCode]).toContain(country);
+});
+
+test("far from a border there is no neighbour", () => {
+  expect(namePosition({ lat: 33.45, lon: -112.07 }).neighbourCode).toBeNull();
 });
 
 test("the open ocean is in no country", () => {

@@ -1,35 +1,47 @@
 import { round } from "../numbers";
-import { cityAt, cityCoordinates, cityList } from "./city-list";
-import { distanceKm, KM_PER_DEGREE_LATITUDE, type Coordinates, type Place } from "./place";
+import { cityAt, cityCoordinates, cityList, cityRegion } from "./city-list";
+import { distanceKm, KM_PER_DEGREE_LATITUDE } from "./distance";
+import type { Coordinates, Fix, Place } from "./place";
 
 const IN_TOWN_KM = 15;
 const NEAR_TOWN_KM = 150;
 const SAME_COUNTRY_KM = 500;
+// The list has towns, not borders, so a foreign town nearly as close leaves the country in doubt.
+const BORDER_DOUBT = { times: 2, plusKm: 2 };
 
 /** Names a position from the bundled list, and rounds it to about a kilometre for privacy. */
-export function namePosition(position: Coordinates): Place {
-  const town = nearestTown(position);
-  const km = distanceKm(position, town);
-  const place = { ...town, lat: round(position.lat, 2), lon: round(position.lon, 2) };
-
-  if (km <= IN_TOWN_KM) return place;
-  if (km <= NEAR_TOWN_KM) return { ...place, placeName: `Near ${town.placeName}` };
+export function namePosition(position: Coordinates): Fix {
+  const { town, km } = nearestTown(position, null);
+  const abroad = nearestTown(position, town.countryCode);
+  const isCountryKnown = km <= SAME_COUNTRY_KM;
+  const isNearBorder = abroad.km <= km * BORDER_DOUBT.times + BORDER_DOUBT.plusKm;
   return {
-    ...place,
-    placeName: `${round(km / 10) * 10} km from ${town.placeName}`,
-    region: "",
-    countryCode: km <= SAME_COUNTRY_KM ? town.countryCode : null,
+    placeName: nameFromAfar(town.placeName, km),
+    region: km <= NEAR_TOWN_KM ? town.region : "",
+    countryCode: isCountryKnown ? town.countryCode : null,
+    neighbourCode: isCountryKnown && isNearBorder ? abroad.town.countryCode : null,
+    lat: round(position.lat, 2),
+    lon: round(position.lon, 2),
   };
 }
 
-function nearestTown(position: Coordinates): Place {
+function nameFromAfar(townName: string, km: number): string {
+  if (km <= IN_TOWN_KM) return townName;
+  return km <= NEAR_TOWN_KM ? `Near ${townName}` : `${round(km / 10) * 10} km from ${townName}`;
+}
+
+function nearestTown(
+  position: Coordinates,
+  outsideCountry: string | null,
+): { town: Place; km: number } {
   const list = cityList();
   let nearest = { row: 0, km: Infinity };
   list.lats.forEach((lat, row) => {
     // Latitude alone rules out most places, without trigonometry.
     if (Math.abs(lat / 100 - position.lat) * KM_PER_DEGREE_LATITUDE >= nearest.km) return;
     const km = distanceKm(position, cityCoordinates(list, row));
-    if (km < nearest.km) nearest = { row, km };
+    if (km < nearest.km && cityRegion(list, row).countryCode !== outsideCountry)
+      nearest = { row, km };
   });
-  return cityAt(list, nearest.row);
+  return { town: cityAt(list, nearest.row), km: nearest.km };
 }

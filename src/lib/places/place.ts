@@ -14,10 +14,12 @@ export const placeSchema = z.object({
 
 export type Place = z.infer<typeof placeSchema>;
 
+/** A GPS position, named. Close to a border, the phone may be in the neighbouring country. */
+export const fixSchema = placeSchema.extend({ neighbourCode: z.string().nullable() });
+
+export type Fix = z.infer<typeof fixSchema>;
+
 const COUNTRY_NAMES: Record<string, string> = countryNames;
-const EARTH_RADIUS_KM = 6371;
-const RADIANS = Math.PI / 180;
-export const KM_PER_DEGREE_LATITUDE = EARTH_RADIUS_KM * RADIANS;
 
 export function countryName(countryCode: string | null): string | undefined {
   return countryCode ? COUNTRY_NAMES[countryCode] : undefined;
@@ -29,12 +31,4 @@ export function regionAndCountry(place: Pick<Place, "region" | "countryCode">): 
 
 export function isSamePlace(a: Coordinates, b: Coordinates | null): boolean {
   return a.lat === b?.lat && a.lon === b.lon;
-}
-
-/** The haversine formula. */
-export function distanceKm(a: Coordinates, b: Coordinates): number {
-  const northSouth = Math.sin(((b.lat - a.lat) * RADIANS) / 2) ** 2;
-  const eastWest = Math.sin(((b.lon - a.lon) * RADIANS) / 2) ** 2;
-  const haversine = northSouth + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * eastWest;
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
 }

@@ -37,6 +37,7 @@ export function createSettings(storage: SettingsStorage, region: string | null):
       city: null,
       fix: null,
       fixedAt: 0,
+      area: null,
       gps: "off",
     }),
     reminders: createSavedStore(storage, "reminders", reminderSchema, {
