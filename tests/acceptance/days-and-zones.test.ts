@@ -77,6 +77,14 @@ describe.each([
   });
 });
 
+test("a saved city's midnight doesn't take the day's heat away", async () => {
+  setTimeZone("Europe/London");
+  const phone = await openApp({ city: "Delhi", placeOffsetMin: 330, time: "02:00" });
+  setClock("20:00");
+  await resume(phone);
+  expect(textOf("water-goal")).toBe("of 3500 ml goal");
+});
+
 test("after a flight, editing only a drink's amount doesn't move it", async () => {
   const phone = await drinkAt("22:00");
   setTimeZone("Asia/Tokyo");

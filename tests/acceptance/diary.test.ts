@@ -54,6 +54,20 @@ test("a city that was only looked at can be removed from the day", async () => {
   expect(textOf("day-figures")).toContain("4, Low");
 });
 
+test("removing a reading also clears the next day, which only it forecast", async () => {
+  const phone = await openApp({ date: YESTERDAY });
+  phone.world.weather = "throw";
+  for (const date of [TODAY, TOMORROW]) {
+    setClock("12:00", date);
+    await relaunch(phone);
+  }
+  await openDay(YESTERDAY);
+  await tap("Remove the 10:00 reading");
+  await tap("Remove");
+  await tap("Back");
+  expect(textOf(`diary-day-${TODAY}`)).toContain("No data");
+});
+
 test("editing a past day changes its total, never its goal", async () => {
   const phone = await openApp({ date: YESTERDAY });
   phone.world.weather = "mild";

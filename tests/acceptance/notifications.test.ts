@@ -35,13 +35,20 @@ test("launching, returning and refreshing never double them", async () => {
 });
 
 test("undoing the drink that met the goal brings today's reminders back", async () => {
-  const phone = await openApp({ time: "19:00", weather: "mild" });
+  const phone = await openApp({ time: "18:30", weather: "mild" });
   for (let count = 0; count < 3; count++) await tap("Add 1 L");
   await tap("Undo");
   expect(planned(phone, "water")[0]).toMatchObject({
     at: at("20:00"),
     body: "450 ml to go today.",
   });
+});
+
+test("none comes while the app is saying to slow down", async () => {
+  const phone = await openApp({ time: "15:55" });
+  await tap("Add 1 L");
+  await tap("Add 500 ml");
+  expect(planned(phone, "water")[0].at).toBe(at("18:00"));
 });
 
 test("logging a drink clears a reminder that is showing", async () => {

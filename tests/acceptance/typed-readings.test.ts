@@ -89,6 +89,13 @@ test("a hot room gets advice on fans, and is never told to stay indoors", async 
   expect(screen.queryByText(/stay indoors/i)).toBeNull();
 });
 
+test("a dangerous reading outdoors takes this hour out of the safe windows", async () => {
+  await openApp({ weather: "mild" });
+  await enterReading({ temperature: "40", humidity: "40" });
+  await openTab("Timeline");
+  expect(textOf("safe-windows")).toMatch(/06:00–10:00 Over.*11:00–21:00/);
+});
+
 test("closing the sheet asks before it discards what was typed", async () => {
   await openApp();
   await tap("Enter a reading");

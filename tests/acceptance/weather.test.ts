@@ -126,6 +126,14 @@ describe("places", () => {
     expect(screen.getByText("Weather unavailable")).toBeVisible();
   });
 
+  test("looking at another city and coming back leaves the goal as it was", async () => {
+    const phone = await openApp({ city: "Phoenix", time: "07:00" });
+    phone.world.weather = "mild";
+    await changeCity("Oslo");
+    await changeCity("Phoenix");
+    expect(textOf("water-goal")).toBe("of 3500 ml goal");
+  });
+
   test("a late reply for the old city is dropped", async () => {
     const phone = await openApp({ weather: "throw" });
     const reply = holdNextForecast(phone);
@@ -144,9 +152,9 @@ describe("places", () => {
     expect(screen.getByText("Weather unavailable")).toBeVisible();
   });
 
-  test("a short walk offline keeps the stored weather", async () => {
+  test("a short trip offline keeps the stored weather", async () => {
     const phone = await openApp();
-    phone.world.position = { lat: 33.46, lon: -112.08 };
+    phone.world.position = { lat: 33.5, lon: -112.1 };
     await reopenOffline(phone, "10:30");
     expect(textOf("today-risk-label")).toBe("High");
   });

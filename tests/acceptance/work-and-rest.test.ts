@@ -4,6 +4,7 @@ import { clockTimeOf } from "@/lib/time/local-time";
 import { planned, runBackgroundTask, showing } from "../support/test-phone";
 import {
   button,
+  changeCity,
   choose,
   closeApp,
   enterReading,
@@ -130,6 +131,27 @@ describe("a shift", () => {
     const phone = await startExample();
     await enterReading({ temperature: "93", humidity: "50" });
     expect(alerts(phone)[0]).toBe("10:20 Time to rest");
+  });
+
+  test("follows a change of sun", async () => {
+    await startExample();
+    await choose("Full sun");
+    expect(screen.getByText("Stop work now")).toBeVisible();
+  });
+
+  test("ignores the weather of a city that is only looked at", async () => {
+    const phone = await startExample({ time: "14:00" });
+    await tap("Back");
+    phone.world.weather = "hot";
+    await changeCity("Dubai");
+    expect(alerts(phone)[0]).toBe("14:30 Time to rest");
+  });
+
+  test("is told to stop even when other notifications fail", async () => {
+    const phone = await startExample();
+    jest.spyOn(phone.notifications, "schedule").mockRejectedValue(new Error("Refused"));
+    await enterReading({ temperature: "100", humidity: "50" });
+    expect(showing(phone, "shift")).toMatchObject([{ title: "Stop work now" }]);
   });
 
   test("has no timer at Normal", async () => {

@@ -15,16 +15,19 @@ import {
 } from "@/lib/check-in/check-in";
 import { TREND_NAMES } from "@/lib/check-in/check-in-wording";
 import { recheckAt } from "@/lib/check-in/recheck";
+import { MINUTE } from "@/lib/time/durations";
 import { SymptomList } from "./SymptomList";
 
 const ACTIONS = { call: "Get help now", cool: "Save and see what to do", fine: "I feel fine" };
 
 export function FeelingForm({ onDone }: { onDone: (feeling: Feeling) => void }): ReactNode {
-  const isRecheck = recheckAt(useCheckIns(), useNow()) !== null;
+  const now = useNow();
+  const dueAt = recheckAt(useCheckIns(), now);
+  const isRecheck = dueAt !== null;
   const [symptoms, toggle] = useToggled<Symptom>();
   const [trend, setTrend] = useState<Trend | null>(null);
   const outcome = triage({ symptoms, trend });
-  const needsTrend = isRecheck && trend === null && outcome === "cool";
+  const needsTrend = isRecheck && dueAt <= now + MINUTE && trend === null && outcome === "cool";
 
   const action = (
     <Button

@@ -5,7 +5,13 @@ import { Row } from "@/components/ui/Row";
 import { useNow } from "@/hooks/use-now";
 import { endOf, formatRun, worstHour, type ScoredHour } from "@/lib/heat/hours";
 import { formatScore, riskLabel } from "@/lib/heat/risk-label";
-import { lowestRiskHour, safeWindows, shelterAdvice, windowAdvice } from "@/lib/heat/safe-windows";
+import {
+  lowestRiskHour,
+  safeWindows,
+  shelterAdvice,
+  windowAdvice,
+  withoutOverruledHour,
+} from "@/lib/heat/safe-windows";
 import type { CurrentReading } from "@/lib/weather/current-readings";
 
 export function SafeWindows({
@@ -16,7 +22,7 @@ export function SafeWindows({
   readings: CurrentReading[];
 }): ReactNode {
   const now = useNow();
-  const windows = safeWindows(points);
+  const windows = safeWindows(withoutOverruledHour(points, readings, now));
   const lowest = lowestRiskHour(points);
 
   return (

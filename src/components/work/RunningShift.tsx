@@ -11,10 +11,12 @@ import { endShift } from "@/lib/work/edit-shift";
 import type { Shift } from "@/lib/work/shift";
 import { layout } from "@/theme";
 import { Countdown } from "./Countdown";
+import { JobChoices } from "./JobChoices";
 import { PlanCard } from "./PlanCard";
 
 export function RunningShift({ shift }: { shift: Shift }): ReactNode {
   const { status, lacksExactAlarms } = useNotificationAccess("shift");
+  const where = whereOf(shift.reading.origin);
   const end = useAction(endShift, "Couldn't end the shift");
   const allow = useAction(
     (app) => app.notifications.openExactAlarmSettings(),
@@ -33,10 +35,11 @@ export function RunningShift({ shift }: { shift: Shift }): ReactNode {
       ) : null}
       <Countdown shift={shift} />
       <View style={layout.wrap}>
-        <EnterReadingButton where={whereOf(shift.reading.origin)} />
+        <EnterReadingButton where={where} />
         <Button grow look="destructive" label="End shift" onPress={end.mutate} />
       </View>
       <PlanCard job={shift} />
+      <JobChoices where={where} />
     </>
   );
 }

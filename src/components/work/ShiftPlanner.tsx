@@ -9,24 +9,16 @@ import { useHeat } from "@/hooks/use-heat";
 import { useSettings } from "@/hooks/use-settings";
 import { whereOf, type TypedOrigin } from "@/lib/weather/reading";
 import { WHERE_NAMES } from "@/lib/weather/reading-wording";
-import { chooseJob, startShift } from "@/lib/work/edit-shift";
+import { startShift } from "@/lib/work/edit-shift";
 import { planFor } from "@/lib/work/shift";
 import { workReading } from "@/lib/work/work-reading";
 import { layout } from "@/theme";
+import { JobChoices } from "./JobChoices";
 import { PlanCard } from "./PlanCard";
-
-const WORKLOADS = { light: "Light", moderate: "Moderate", heavy: "Heavy" };
-const WORKLOAD_HINTS = {
-  light: "Driving, inspecting, light hand tools",
-  moderate: "Steady walking, carrying, raking",
-  heavy: "Digging, climbing, heavy lifting",
-};
-const SUN = { full: "Full sun", cloudy: "Cloudy", shade: "Shade" };
 
 export function ShiftPlanner(): ReactNode {
   const { readings } = useHeat();
   const { workload, sun } = useSettings("work");
-  const choose = useAction(chooseJob);
   const start = useAction(startShift, "Couldn't start the shift");
   const [where, setWhere] = useState<TypedOrigin>(whereOf(readings[0]?.origin ?? "outdoor"));
   const reading = workReading(readings, where);
@@ -35,22 +27,7 @@ export function ShiftPlanner(): ReactNode {
   return (
     <>
       <Choice hideLabel label="Where" options={WHERE_NAMES} value={where} onChange={setWhere} />
-      <Choice
-        label="Workload"
-        hint={WORKLOAD_HINTS[workload]}
-        options={WORKLOADS}
-        value={workload}
-        onChange={(workload) => choose.mutate({ workload })}
-      />
-      {where === "outdoor" ? (
-        <Choice
-          label="Sun"
-          hint="At night, choose Shade"
-          options={SUN}
-          value={sun}
-          onChange={(sun) => choose.mutate({ sun })}
-        />
-      ) : null}
+      <JobChoices where={where} />
       {job ? (
         <>
           <PlanCard job={job} />

@@ -3,6 +3,7 @@ import { forecastOn } from "../db/forecast-hours";
 import { readingsOn } from "../db/readings";
 import { personalPoints } from "../heat/risk-score";
 import { revisedGoalMl } from "../hydration/water-goal";
+import { activePlace } from "../places/location-setting";
 import { queryKeys, type Topic } from "../query-keys";
 import { replan } from "../reminders/replan";
 import type { Runtime } from "../runtime";
@@ -31,17 +32,18 @@ function updateSummary(app: Runtime, topic: Topic, dateKey: DateKey): void {
   const stored = findDay(app.db, dateKey);
   const day = stored ?? blankDay(dateKey, profile);
   // A past day keeps the profile and the goal that it had.
-  const followsProfile = !stored || dateKey === dateKeyOf(app.now());
+  const isToday = dateKey === dateKeyOf(app.now());
 
-  if (followsProfile) {
+  if (isToday) {
     day.personalPoints = personalPoints(profile);
     day.limitMl = profile.fluidLimitMl;
   }
-  if (topic === "heat" || !stored) {
-    const figures = [...readingsOn(app.db, dateKey), ...forecastOn(app.db, dateKey)];
+  if (topic === "heat" || (isToday && !stored)) {
+    const place = isToday ? activePlace(app.settings.location.getState()) : null;
+    const figures = [...readingsOn(app.db, dateKey), ...forecastOn(app.db, dateKey, place)];
     Object.assign(day, dayMaxima(figures, day.personalPoints));
   }
-  if (followsProfile) day.goalMl = revisedGoalMl(profile, day.maxRisk, day);
+  if (isToday) day.goalMl = revisedGoalMl(profile, day.maxRisk, day);
 
   saveDay(app.db, day);
 }

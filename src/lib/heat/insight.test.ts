@@ -28,6 +28,13 @@ test("with no window left, the lowest-risk hour keeps its own label", () => {
   );
 });
 
+test("in an unsafe last hour it still says to stay in", () => {
+  const weather = { origin: "weather", score: 80, isFresh: true };
+  expect(outdoorInsight(scoredHours("20:00", [80, 70]), [weather], at("20:20"))).toContain(
+    "Stay indoors",
+  );
+});
+
 test("after an indoor reading it never says to stay indoors", () => {
   const room = { origin: "indoor", score: 60, isFresh: true };
   expect(outdoorInsight(scoredHours("18:00", [90]), [room], at("18:30"))).not.toMatch(/indoors/i);

@@ -12,8 +12,8 @@ import {
   type Run,
   type ScoredHour,
 } from "./hours";
-import { formatScore, isSafe } from "./risk-label";
-import { lowestRiskHour, safeWindows, shelterAdvice } from "./safe-windows";
+import { formatScore } from "./risk-label";
+import { lowestRiskHour, safeWindows, shelterAdvice, withoutOverruledHour } from "./safe-windows";
 
 /** Today's one line on when to go out. Null if the forecast doesn't cover what is left of today. */
 export function outdoorInsight(
@@ -21,7 +21,8 @@ export function outdoorInsight(
   readings: CurrentReading[],
   now: number,
 ): string | null {
-  const today = hoursLeft(hours, readings, now);
+  const left = daytimePoints(hours, now, "today").filter((hour) => !isOver(hour, now));
+  const today = withoutOverruledHour(left, readings, now);
   const { time } = placeNow(hours, now);
   const clock = foreignClock(hours, now) ? " local time" : "";
 
@@ -35,21 +36,12 @@ export function outdoorInsight(
   const ahead = tomorrow && `Safest window tomorrow: ${formatRun(tomorrow)}${clock}`;
   if (time >= DAY_END) return ahead ?? "Today's daytime hours are over.";
 
+  if (left.length === 0) return ahead ?? null;
   const lowest = lowestRiskHour(today);
-  if (!lowest) return ahead ?? null;
-  const shelter = shelterAdvice(readings);
-  const next = ahead ?? `Lowest risk: ${lowest.time}${clock} (${formatScore(lowest.score)})`;
-  return `No safe window left today. ${shelter}\n${next}`;
-}
-
-/** A reading that says it is unsafe outside now overrules the forecast for this hour. */
-function hoursLeft(hours: ScoredHour[], readings: CurrentReading[], now: number): ScoredHour[] {
-  const unsafeNow = readings.some(
-    (reading) => reading.isFresh && reading.origin !== "indoor" && !isSafe(reading.score),
-  );
-  return daytimePoints(hours, now, "today").filter((hour) =>
-    unsafeNow ? hour.at > now : !isOver(hour, now),
-  );
+  const mildest = lowest && `Lowest risk: ${lowest.time}${clock} (${formatScore(lowest.score)})`;
+  return [`No safe window left today. ${shelterAdvice(readings)}`, ahead ?? mildest]
+    .filter(Boolean)
+    .join("\n");
 }
 
 function safestWindow(points: ScoredHour[]): Run | undefined {

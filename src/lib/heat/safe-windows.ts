@@ -2,6 +2,7 @@ import type { CurrentReading } from "../weather/current-readings";
 import { outdoorCautions } from "./advice";
 import {
   byDanger,
+  hourCovering,
   maxTempC,
   runsOf,
   wholeHours,
@@ -13,6 +14,19 @@ import { isSafe, riskLabel } from "./risk-label";
 
 export function safeWindows(points: ScoredHour[]): Run[] {
   return runsOf(wholeHours(points).filter((hour) => isSafe(hour.score)));
+}
+
+/** A reading that says it is unsafe outside now overrules the forecast for this hour. */
+export function withoutOverruledHour(
+  points: ScoredHour[],
+  readings: CurrentReading[],
+  now: number,
+): ScoredHour[] {
+  const isUnsafeNow = readings.some(
+    ({ isFresh, origin, score }) => isFresh && origin !== "indoor" && !isSafe(score),
+  );
+  const overruled = isUnsafeNow ? hourCovering(points, now) : undefined;
+  return points.filter((hour) => hour !== overruled);
 }
 
 export function lowestRiskHour(points: ScoredHour[]): ScoredHour | undefined {

@@ -7,9 +7,11 @@ export type Intake = Pick<Day, "totalMl" | "goalMl" | "limitMl">;
 
 // Beyond this, blood salt can fall dangerously.
 export const MAX_ML_AN_HOUR = 1400;
+// Stored in whole millilitres, eight 8 fl oz cups come to 3 ml more than a 64 fl oz limit.
+const ROUNDING_SLACK_ML = 5;
 
 export function isOverLimit({ totalMl, limitMl }: Intake): boolean {
-  return limitMl !== null && totalMl > limitMl;
+  return limitMl !== null && totalMl > limitMl + ROUNDING_SLACK_ML;
 }
 
 /** True when a doctor's limit has taken the goal's place, so it is no target. */

@@ -6,6 +6,7 @@ test.each([
   [{ totalMl: 2450 }, "Goal met"],
   [{ totalMl: 500, goalMl: 1500, limitMl: 1500 }, "1000 ml left of your limit"],
   [{ totalMl: 1500, goalMl: 1500, limitMl: 1500 }, "Limit reached"],
+  [{ totalMl: 8 * 237, goalMl: 1893, limitMl: 1893 }, "Limit reached"],
   [{ totalMl: 1750, goalMl: 1500, limitMl: 1500 }, "250 ml over your limit"],
   [{ totalMl: 2500, limitMl: 3000 }, "Goal met · 500 ml left of your limit"],
 ])("%j reads “%s”", (figures, text) => {

@@ -10,8 +10,8 @@ export function remainingPhrase(intake: Intake, units: Units): string {
   const { totalMl, goalMl, limitMl } = intake;
   const ofGoal = totalMl >= goalMl ? "Goal met" : `${formatVolume(goalMl - totalMl, units)} to go`;
   if (limitMl === null) return ofGoal;
-  if (totalMl > limitMl) return `${formatVolume(totalMl - limitMl, units)} over your limit`;
-  if (totalMl === limitMl) return "Limit reached";
+  if (isOverLimit(intake)) return `${formatVolume(totalMl - limitMl, units)} over your limit`;
+  if (totalMl >= limitMl) return "Limit reached";
 
   const ofLimit = `${formatVolume(limitMl - totalMl, units)} left of your limit`;
   return isGoalTheLimit(intake) ? ofLimit : `${ofGoal} · ${ofLimit}`;

@@ -1,7 +1,6 @@
 import type { NotificationAccess } from "../services";
 import { HOUR } from "../time/durations";
 import type { PlannedNotification } from "./notification";
-import { sentEntries, type PlanLog } from "./plan-log";
 
 // Android allows 50 pending, and iOS 64.
 const MAX_PENDING = 48;
@@ -12,15 +11,14 @@ const MAX_LATENESS = HOUR;
 export function fitPlan(
   wanted: PlannedNotification[],
   access: NotificationAccess,
-  log: PlanLog,
+
   now: number,
 ): PlannedNotification[] {
   if (!access.allowed) return [];
-  const sentIds = new Set(sentEntries(log, now).map(({ id }) => id));
 
   const possible = wanted
     .filter(({ kind }) => !access.blockedKinds.includes(kind))
-    .filter(({ id, at }) => (at > now ? !sentIds.has(id) : at > now - MAX_LATENESS))
+    .filter(({ at }) => at > now - MAX_LATENESS)
     // Android silently drops an exact alarm that it hasn't allowed.
     .map((each) => ({ ...each, exact: Boolean(each.exact) && access.exactAlarms }))
     .sort(byTime);

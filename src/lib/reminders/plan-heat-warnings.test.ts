@@ -1,11 +1,14 @@
-import { REMINDERS, scoredHours } from "../../../tests/support/builders";
+import { at, REMINDERS, scoredHours } from "../../../tests/support/builders";
 import { clockTimeOf } from "../time/local-time";
 import { planHeatWarnings } from "./plan-heat-warnings";
 
-function warnings(from, scores, setting) {
-  return planHeatWarnings({ ...REMINDERS, ...setting }, scoredHours(from, scores)).map(
-    ({ at, title }) => `${clockTimeOf(at)} ${title}`,
-  );
+function warnings(from, scores, { now = "00:00", sent = [], ...setting } = {}) {
+  return planHeatWarnings(
+    { ...REMINDERS, ...setting },
+    scoredHours(from, scores),
+    sent,
+    at(now),
+  ).map(({ at, title }) => `${clockTimeOf(at)} ${title}`);
 }
 
 test("one comes an hour before High, and one before Extreme", () => {
@@ -25,6 +28,21 @@ test("a jump straight to Extreme is one warning", () => {
 
 test("one that falls in quiet hours comes when they end", () => {
   expect(warnings("06:00", [55, 60, 60])).toEqual(["07:00 High heat risk now"]);
+});
+
+test("heat that is first forecast with under an hour to go is warned of at once", () => {
+  expect(warnings("12:00", [80], { now: "11:10" })).toEqual(["11:11 Extreme heat risk from 12:00"]);
+});
+
+test("heat that began hours ago brings no new warning", () => {
+  expect(warnings("10:00", [60, 60, 60, 60], { now: "13:10" })).toEqual([
+    "09:00 High heat risk from 10:00",
+  ]);
+});
+
+test("one that was sent keeps its time when the forecast moves, so it isn't sent again", () => {
+  const sent = [{ id: "heat-High-2027-07-02", at: at("09:00") }];
+  expect(warnings("15:00", [60], { now: "11:00", sent })[0]).toMatch(/^09:00/);
 });
 
 test("one whose heat is over before the quiet hours are is dropped", () => {

@@ -8,15 +8,17 @@ export async function reconcile(
   now: () => number,
 ): Promise<void> {
   const pending = new Map((await phone.pending()).map(({ id, signature }) => [id, signature]));
-  const planned = new Map(plan.map((each) => [each.id, signatureOf(each)]));
-  const differs = (id: string): boolean => pending.get(id) !== planned.get(id);
+  const unwanted = [...pending.keys()].filter((id) => !plan.some((each) => each.id === id));
+  if (unwanted.length > 0) await phone.cancel(unwanted);
 
-  const outdated = [...pending.keys()].filter(differs);
-  if (outdated.length > 0) await phone.cancel(outdated);
-
-  for (const notification of plan.filter(({ id }) => differs(id))) {
-    if (notification.at > now()) await phone.schedule(notification);
-    // It was running late and its words changed. A past time can't be scheduled again.
-    else if (pending.has(notification.id)) await phone.show(notification);
+  for (const notification of plan.filter((each) => signatureOf(each) !== pending.get(each.id))) {
+    if (notification.at > now()) {
+      // This replaces any with the same id. Cancelling that first could race with it.
+      await phone.schedule(notification);
+    } else if (pending.has(notification.id)) {
+      // It was running late and its words changed. A past time can't be scheduled again.
+      await phone.cancel([notification.id]);
+      await phone.show(notification);
+    }
   }
 }

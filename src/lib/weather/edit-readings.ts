@@ -1,10 +1,11 @@
+import { daysForecastBy } from "../db/forecast-hours";
 import { deleteReading, insertReading } from "../db/readings";
 import { changeDiary } from "../diary/change-diary";
 import { heatIndexC } from "../heat/heat-index";
 import { recentFix } from "../places/location-setting";
 import type { Runtime } from "../runtime";
 import { HOUR } from "../time/durations";
-import { dateKeyOf, stampOf } from "../time/local-time";
+import { stampOf } from "../time/local-time";
 import type { Reading } from "./reading";
 import type { TypedReading } from "./reading-form";
 
@@ -22,7 +23,6 @@ export function addTypedReading(app: Runtime, typed: TypedReading): void {
 }
 
 export function removeReading(app: Runtime, reading: Reading): void {
-  // Yesterday's weather may have brought today's hours with it.
-  const days = [reading.dateKey, dateKeyOf(app.now())];
+  const days = [reading.dateKey, ...daysForecastBy(app.db, reading.id)];
   changeDiary(app, "heat", days, () => deleteReading(app.db, reading.id));
 }

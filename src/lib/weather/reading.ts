@@ -6,6 +6,10 @@ export type TypedOrigin = "outdoor" | "indoor";
 /** Where a figure came from: the source's current weather, its forecast, or the user's typing. */
 export type Origin = "weather" | "forecast" | TypedOrigin;
 
+export function isTyped({ origin }: { origin: Origin }): boolean {
+  return origin === "outdoor" || origin === "indoor";
+}
+
 export function whereOf(origin: Origin): TypedOrigin {
   return origin === "indoor" ? "indoor" : "outdoor";
 }

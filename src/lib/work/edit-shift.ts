@@ -1,12 +1,15 @@
+import { activePlace } from "../places/location-setting";
 import { dismissNotifications, replan } from "../reminders/replan";
 import type { Runtime } from "../runtime";
 import { shiftReadingSchema, type Job, type Shift, type WorkSetting } from "./shift";
 
-export function chooseJob(
+/** A running shift follows the choice. */
+export async function chooseJob(
   app: Runtime,
   choice: Partial<Pick<WorkSetting, "sun" | "workload">>,
 ): Promise<void> {
-  return app.settings.work.save(choice);
+  await app.settings.work.save(choice);
+  void replan(app);
 }
 
 export async function startShift(app: Runtime, job: Job): Promise<void> {
@@ -15,6 +18,7 @@ export async function startShift(app: Runtime, job: Job): Promise<void> {
     ...job,
     reading: shiftReadingSchema.parse(job.reading),
     startedAt: now,
+    placeName: activePlace(app.settings.location.getState())?.placeName ?? null,
     anchor: { activity: "work", from: now },
   };
   await app.settings.work.save({ shift, stoppedAt: null });

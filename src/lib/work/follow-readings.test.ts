@@ -21,7 +21,8 @@ function follow(startF, readings, time, profile = ADULT) {
     anchor,
     reading: reading("10:00", startF),
   };
-  return followReadings({ shift }, readings, profile, at(time));
+  const work = { workload: "moderate", sun: "shade", shift };
+  return followReadings(work, readings, profile, at(time));
 }
 
 function periodAfter(startF, time, newF) {
@@ -47,7 +48,20 @@ test("a reading that leaves the plan as it was raises no alert", () => {
 });
 
 test("an outdoor shift ignores an indoor reading", () => {
-  expect(follow(103, [reading("10:10", 70, "indoor")], "10:10")).toBeNull();
+  expect(follow(103, [reading("11:10", 70, "indoor")], "11:10").work.shift.reading.origin).toBe(
+    "outdoor",
+  );
+});
+
+test("a change to Normal at a High score comes with that label's advice", () => {
+  expect(follow(103, [reading("10:10", 99)], "10:10").alert.body).toContain("Cut back on effort");
+});
+
+test("the shift ends, and says so, if its reading is removed and there is no other", () => {
+  expect(follow(103, [], "10:10")).toMatchObject({
+    work: { shift: null },
+    alert: { title: "Shift ended" },
+  });
 });
 
 test("cooler weather doesn't overrule a fresh thermometer reading", () => {

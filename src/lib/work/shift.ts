@@ -21,6 +21,8 @@ export const shiftReadingSchema = z.object({
 
 const shiftSchema = jobSchema.extend({
   startedAt: z.number(),
+  /** The place whose weather was shown when it began. */
+  placeName: z.string().nullable(),
   reading: shiftReadingSchema,
   /** The period that all later ones are counted from. */
   anchor: z.object({ activity: z.enum(["work", "rest"]), from: z.number() }),

@@ -1,5 +1,5 @@
 import type { CurrentReading } from "../weather/current-readings";
-import type { TypedOrigin } from "../weather/reading";
+import { isTyped, type TypedOrigin } from "../weather/reading";
 import { adjustedShadeF } from "./work-rest";
 
 /**
@@ -14,7 +14,7 @@ export function workReading(
   const typed = fresh.find(({ origin }) => origin === where);
   if (where === "indoor") return typed;
 
-  const weather = fresh.find(({ origin }) => origin === "weather" || origin === "forecast");
+  const weather = fresh.find((reading) => !isTyped(reading));
   if (!typed || !weather) return typed ?? weather;
   const isNewerAndHotter = weather.at > typed.at && adjustedShadeF(weather) > adjustedShadeF(typed);
   return isNewerAndHotter ? weather : typed;

@@ -11,7 +11,7 @@ const WORK_DRINK_ML = 240;
 export const STOP_WORK_ADVICE =
   "The risk of heat injury is high. Put this work off and get somewhere cool.";
 
-export const OLD_READING_ADVICE = "This plan rests on a reading that is an hour old or more.";
+export const OLD_READING_ADVICE = "The last one is over an hour old. Check the sun setting too.";
 
 export function planName(plan: WorkPlan): string {
   if (plan.kind === "timed") return `Work ${plan.workMinutes} min, rest ${plan.restMinutes} min`;
