@@ -24,6 +24,8 @@ const config: ExpoConfig = {
     // Asked for by the template or by libraries, and never used.
     blockedPermissions: [
       "android.permission.ACCESS_NOTIFICATION_POLICY",
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.FOREGROUND_SERVICE",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_EXTERNAL_STORAGE",

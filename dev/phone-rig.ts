@@ -15,11 +15,7 @@ export function phoneRig(): Rig {
   const real = deviceServices.notifications;
   const notifications: NotificationService = {
     ...real,
-    // Those left by an earlier run count as outdated, so the dev control gets to list them all.
-    pending: async () =>
-      (await real.pending()).map((each) =>
-        planned.has(each.id) ? each : { ...each, signature: "" },
-      ),
+
     schedule: (notification) => {
       planned.set(notification.id, notification);
       return real.schedule({ ...notification, at: notification.at - world.clockShift });

@@ -5,8 +5,8 @@ import { FirstAid } from "@/components/emergency/FirstAid";
 import { WhereYouAre } from "@/components/emergency/WhereYouAre";
 import { Screen } from "@/components/frame/Screen";
 import { Card, CardTitle } from "@/components/ui/Card";
+import { ErrorText } from "@/components/ui/ErrorText";
 import { Points } from "@/components/ui/Points";
-import { Text } from "@/components/ui/Text";
 import { COOL_PLACE_TIPS } from "@/lib/emergency/first-aid";
 import type { ScreenProps } from "@/navigation/routes";
 import { layout } from "@/theme";
@@ -15,9 +15,7 @@ export function EmergencyScreen({ route }: ScreenProps<"Emergency">): ReactNode 
   return (
     <Screen title="Emergency" pinned={<CallButtons />}>
       {route.params?.afterCheckIn ? (
-        <Text role="alert" variant="heading" ink="extreme" style={layout.centredText}>
-          These signs need medical help. Call now.
-        </Text>
+        <ErrorText text="These signs need medical help. Call now." style={layout.centredText} />
       ) : null}
       <FirstAid />
       <WhereYouAre />

@@ -1,4 +1,5 @@
 import { isHiddenFromAccessibility, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { addContact, openApp, openTab, tap } from "../support/user";
 
 const ROUTES = [
@@ -29,6 +30,14 @@ function shownElements(matches) {
     (node) => typeof node.type === "string" && matches(node) && !isHiddenFromAccessibility(node),
   );
 }
+
+test("a field's error is spoken", async () => {
+  await openApp();
+  await openTab("Hydration");
+  await tap("Custom amount");
+  await tap("Save");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Enter 50–2000 ml");
+});
 
 test.each(ROUTES.map((route) => [route]))(
   "at %p every control has a role and a name",

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { ErrorText } from "@/components/ui/ErrorText";
 import { Icon } from "@/components/ui/Icon";
 import { Tappable } from "@/components/ui/Tappable";
 import { Text } from "@/components/ui/Text";
@@ -31,9 +32,10 @@ export function CallButtons(): ReactNode {
       <CallRow isMain numbers={main} onCall={call.mutate} />
       {beneath.length > 0 ? <CallRow numbers={beneath} onCall={call.mutate} /> : null}
       {call.isError ? (
-        <Text role="alert" variant="strong" ink="extreme" maxFontSizeMultiplier={MAX_GROWTH}>
-          {`The dialler didn't open. Dial ${call.variables} on any phone.`}
-        </Text>
+        <ErrorText
+          maxFontSizeMultiplier={MAX_GROWTH}
+          text={`The dialler didn't open. Dial ${call.variables} on any phone.`}
+        />
       ) : null}
     </>
   );

@@ -1,15 +1,21 @@
 import { useState, type ReactNode } from "react";
-import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import {
+  useFormState,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { Notice } from "@/components/ui/Notice";
+import { ErrorText } from "@/components/ui/ErrorText";
 import { Sheet } from "@/components/ui/Sheet";
-import { Text } from "@/components/ui/Text";
 import { layout } from "@/theme";
 
 type Props<Fields extends FieldValues, Answers> = {
   title: string;
   form: UseFormReturn<Fields, unknown, Answers>;
+  /** Focused once the sheet is up. On Android, autoFocus comes too early to raise the keyboard. */
+  focusOn?: FieldPath<Fields>;
   onSave: (answers: Answers) => Promise<void>;
   onClose: () => void;
   children: ReactNode;
@@ -19,6 +25,7 @@ type Props<Fields extends FieldValues, Answers> = {
 export function FormSheet<Fields extends FieldValues, Answers>({
   title,
   form,
+  focusOn,
   onSave,
   onClose,
   children,
@@ -34,17 +41,13 @@ export function FormSheet<Fields extends FieldValues, Answers>({
 
   const saveActions = (
     <>
-      {errors.root?.message ? (
-        <Notice icon="alert-circle" tone="extreme" text={errors.root.message} />
-      ) : null}
+      {errors.root?.message ? <ErrorText text={errors.root.message} /> : null}
       <Button large label="Save" disabled={isSubmitting} onPress={save} />
     </>
   );
   const leaveActions = (
     <>
-      <Text role="alert" variant="strong">
-        Discard your changes?
-      </Text>
+      <ErrorText text="Discard your changes?" />
       <View style={layout.wrap}>
         <Button grow look="soft" label="Keep editing" onPress={() => setIsLeaving(false)} />
         <Button grow look="destructive" label="Discard" onPress={onClose} />
@@ -55,6 +58,7 @@ export function FormSheet<Fields extends FieldValues, Answers>({
   return (
     <Sheet
       title={title}
+      onShow={() => focusOn && form.setFocus(focusOn)}
       onClose={isDirty ? () => setIsLeaving(true) : onClose}
       actions={isLeaving ? leaveActions : saveActions}
     >

@@ -18,7 +18,6 @@ type Props<Fields extends FieldValues, Answers> = {
   measure: Measure;
   /** Follows the range in the hint. */
   note?: string;
-  autoFocus?: boolean;
 };
 
 /** A number in the user's units. */
@@ -28,7 +27,6 @@ export function MeasureField<Fields extends FieldValues, Answers>({
   label,
   measure,
   note,
-  autoFocus,
 }: Props<Fields, Answers>): ReactNode {
   const units = useUnits();
   const {
@@ -47,7 +45,6 @@ export function MeasureField<Fields extends FieldValues, Answers>({
       onChangeText={(text) => onChange({ text })}
       inputMode="decimal"
       maxLength={MAX_LENGTH}
-      autoFocus={autoFocus}
     />
   );
 }

@@ -29,7 +29,13 @@ export function ReadingSheet({
   const { field: origin } = useController({ control, name: "origin" });
 
   return (
-    <FormSheet title="Enter a reading" form={form} onSave={save.mutateAsync} onClose={onClose}>
+    <FormSheet
+      title="Enter a reading"
+      form={form}
+      focusOn="tempC"
+      onSave={save.mutateAsync}
+      onClose={onClose}
+    >
       <Choice
         hideLabel
         label="Where"
@@ -38,7 +44,6 @@ export function ReadingSheet({
         onChange={origin.onChange}
       />
       <MeasureField
-        autoFocus
         control={control}
         name="tempC"
         label="Air temperature"

@@ -12,7 +12,7 @@ import { formatVolume } from "@/lib/units";
 import { DrinkRow } from "./DrinkRow";
 import { DrinkSheet } from "./DrinkSheet";
 
-const SHOWN_AT_FIRST = 10;
+const SHOWN_AT_FIRST = 6;
 
 export function DrinkList({ title, dateKey }: { title: string; dateKey: DateKey }): ReactNode {
   const units = useUnits();

@@ -43,14 +43,8 @@ export function DrinkSheet({ initial, ...sheet }: Props): ReactNode {
   );
 
   return (
-    <FormSheet form={form} {...sheet}>
-      <MeasureField
-        autoFocus={initial.amountMl === null}
-        control={control}
-        name="amountMl"
-        label="Amount"
-        measure={DRINK_AMOUNT}
-      />
+    <FormSheet form={form} focusOn={initial.amountMl === null ? "amountMl" : undefined} {...sheet}>
+      <MeasureField control={control} name="amountMl" label="Amount" measure={DRINK_AMOUNT} />
       <Field error={fieldState.error?.message}>
         <List>
           <TimeRow label="Time" value={time.value} onChange={time.onChange} />

@@ -18,9 +18,14 @@ export function CupSheet({ onClose }: { onClose: () => void }): ReactNode {
     resolver: zodResolver(cupForm(units)),
   });
   return (
-    <FormSheet title="Your cup" form={form} onSave={save.mutateAsync} onClose={onClose}>
+    <FormSheet
+      title="Your cup"
+      form={form}
+      focusOn="cupMl"
+      onSave={save.mutateAsync}
+      onClose={onClose}
+    >
       <MeasureField
-        autoFocus
         control={form.control}
         name="cupMl"
         label="Cup size"

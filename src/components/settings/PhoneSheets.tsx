@@ -35,6 +35,7 @@ export function ContactSheet({
     <FormSheet
       title={id ? "Edit contact" : "Add a contact"}
       form={form}
+      focusOn={id ? undefined : "label"}
       onSave={(contact) => save.mutateAsync({ ...contact, id })}
       onClose={onClose}
     >
@@ -44,7 +45,6 @@ export function ContactSheet({
         label="Name"
         maxLength={MAX_LABEL_LENGTH}
         autoCapitalize="words"
-        autoFocus={!id}
       />
       <FormTextField control={form.control} name="phone" label="Phone number" {...PHONE_FIELD} />
     </FormSheet>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { layout } from "@/theme";
+import { ErrorText } from "./ErrorText";
 import { Text } from "./Text";
 
 type Props = { label?: string; hint?: string; error?: string; children: ReactNode };
@@ -11,11 +12,7 @@ export function Field({ label, hint, error, children }: Props): ReactNode {
     <View style={layout.tightStack}>
       {label ? <Text variant="strong">{label}</Text> : null}
       {children}
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="smallStrong" ink="extreme">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText text={error} /> : null}
       {hint && !error ? (
         <Text variant="small" ink="neutral">
           {hint}

@@ -4,6 +4,7 @@ import { radius, space, useColors, type Tone } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
+import { useAnnouncement } from "./use-announcement";
 
 type Props = {
   text: string;
@@ -13,8 +14,10 @@ type Props = {
 };
 
 export function Notice({ text, icon = "info", tone = "action", action }: Props): ReactNode {
+  // The default tone is for information that can wait to be read.
+  useAnnouncement(tone === "action" ? null : text);
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: useColors().wash[tone] }]}>
+    <View style={[styles.notice, { backgroundColor: useColors().wash[tone] }]}>
       <View style={styles.message}>
         <Icon name={icon} ink={tone} size={18} />
         <Text variant="small" style={styles.text}>

@@ -8,6 +8,7 @@ import { Text } from "./Text";
 
 type Props = {
   title: string;
+  onShow?: () => void;
   onClose: () => void;
   /** Pinned below the content, and above the keyboard. */
   actions: ReactNode;
@@ -15,7 +16,7 @@ type Props = {
 };
 
 /** Open for as long as it is rendered. */
-export function Sheet({ title, onClose, actions, children }: Props): ReactNode {
+export function Sheet({ title, onShow, onClose, actions, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -24,6 +25,7 @@ export function Sheet({ title, onClose, actions, children }: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

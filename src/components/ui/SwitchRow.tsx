@@ -14,8 +14,9 @@ export function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactNo
   const control = (
     <Switch
       accessible
-      aria-label={row.title}
-      aria-disabled={disabled}
+      // Unlike a View, a Switch doesn't translate aria-* props.
+      accessibilityLabel={row.title}
+      accessibilityState={{ disabled }}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

@@ -1,27 +1,43 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
-import type { ReactNode } from "react";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { Platform } from "react-native";
 import type { TimePickerProps } from "../services";
-import { clockTimeOf, instantOf } from "../time/local-time";
+import { clockTimeOf, instantOf, type ClockTime } from "../time/local-time";
 
-// Any date on which no clock changes, so that every time exists.
-const PLAIN_DATE = "2025-01-15";
+export const TimePicker = Platform.OS === "android" ? TimeDialog : TimeWheel;
 
-/** A wheel in the page on iOS, and a dialog on Android. */
-export function TimePicker({ label, value, onChange, onClose }: TimePickerProps): ReactNode {
-  const isDialog = Platform.OS === "android";
+function TimeWheel({ label, value, onChange }: TimePickerProps): ReactNode {
   return (
     <DateTimePicker
       mode="time"
-      display={isDialog ? "default" : "spinner"}
+      display="spinner"
       accessibilityLabel={label}
-      value={new Date(instantOf(PLAIN_DATE, value))}
-      onValueChange={(_event, date) => {
-        // The dialog opens again if it is still mounted when its value changes.
-        if (isDialog) onClose();
-        onChange(clockTimeOf(date));
-      }}
-      onDismiss={onClose}
+      value={asDate(value)}
+      onValueChange={(_event, date) => onChange(clockTimeOf(date))}
     />
   );
+}
+
+/** Opened once. The library's component would reset the dialog on every render. */
+function TimeDialog({ value, onChange, onClose }: TimePickerProps): ReactNode {
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: "time",
+      value: asDate(value),
+      onValueChange: (_event, date) => {
+        onClose();
+        onChange(clockTimeOf(date));
+      },
+      onDismiss: onClose,
+    }),
+  );
+  useEffect(() => {
+    open();
+  }, []);
+  return null;
+}
+
+/** On a date when no clock changes, so that every time exists. */
+function asDate(time: ClockTime): Date {
+  return new Date(instantOf("2025-01-15", time));
 }

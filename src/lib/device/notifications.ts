@@ -2,6 +2,7 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -17,7 +18,14 @@ import {
 } from "../reminders/notification";
 import type { NotificationResponse, NotificationService } from "../services";
 
+// The action opens the app. Headless, it is unreliable on iOS, and on Android notifee drops it
+// once a background refresh has shut the JavaScript side down.
 const DRINK = "drink";
+
+// A force-stop clears Android's alarms but not notifee's list of them, so only these are trusted.
+const signaturesOfThisRun = new Map<string, string>();
+// A tap that launches the app is reported twice: as an event, and as the initial notification.
+const reportedTaps = new Set<string>();
 
 export const notifications: NotificationService = {
   access: async () => {
@@ -35,12 +43,12 @@ export const notifications: NotificationService = {
   openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
   pending: async () =>
-    (await notifee.getTriggerNotifications()).map(({ notification }) => ({
-      id: String(notification.id),
-      signature: String(notification.data?.signature),
+    (await notifee.getTriggerNotificationIds()).map((id) => ({
+      id,
+      signature: signaturesOfThisRun.get(id) ?? "",
     })),
-  schedule: async (planned) =>
-    notifee.createTriggerNotification(await prepare(planned), {
+  schedule: async (planned) => {
+    await notifee.createTriggerNotification(await prepare(planned), {
       type: TriggerType.TIMESTAMP,
       timestamp: planned.at,
       alarmManager: {
@@ -48,7 +56,9 @@ export const notifications: NotificationService = {
           ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
           : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
       },
-    }),
+    });
+    signaturesOfThisRun.set(planned.id, signatureOf(planned));
+  },
   cancel: (ids) => notifee.cancelTriggerNotifications(ids),
   show: async (planned) => notifee.displayNotification(await prepare(planned)),
   dismiss: async (kind) => {
@@ -81,7 +91,6 @@ async function prepare(planned: PlannedNotification): Promise<Notification> {
     importance: kind === "water" ? AndroidImportance.DEFAULT : AndroidImportance.HIGH,
   });
   if (drinkAction) {
-    // On iOS an action is only reliable if it opens the app.
     const actions = [{ id: DRINK, title: drinkAction, foreground: true }];
     await notifee.setNotificationCategories([{ id: kind, actions }]);
   }
@@ -89,13 +98,16 @@ async function prepare(planned: PlannedNotification): Promise<Notification> {
     id,
     title,
     body,
-    data: { kind, signature: signatureOf(planned) },
+    data: { kind },
     ios: { sound: "default", ...(drinkAction ? { categoryId: kind } : {}) },
     android: {
       channelId: kind,
       smallIcon: "notification_icon",
       pressAction: { id: "default" },
-      actions: drinkAction ? [{ title: drinkAction, pressAction: { id: DRINK } }] : [],
+      style: { type: AndroidStyle.BIGTEXT, text: body },
+      actions: drinkAction
+        ? [{ title: drinkAction, pressAction: { id: DRINK, launchActivity: "default" } }]
+        : [],
     },
   };
 }
@@ -103,5 +115,9 @@ async function prepare(planned: PlannedNotification): Promise<Notification> {
 function responseOf({ notification, pressAction }: EventDetail): NotificationResponse | null {
   const kind = NOTIFICATION_KINDS.find((each) => each === notification?.data?.kind);
   if (!kind || !notification?.id) return null;
-  return { id: notification.id, kind, action: pressAction?.id === DRINK ? "drink" : "open" };
+  const action = pressAction?.id === DRINK ? "drink" : "open";
+  const tap = `${notification.id} ${action}`;
+  if (reportedTaps.has(tap)) return null;
+  reportedTaps.add(tap);
+  return { id: notification.id, kind, action };
 }

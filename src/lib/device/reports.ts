@@ -8,9 +8,9 @@ const PRINT_FOLDER = "Print";
 
 export const reports: ReportService = {
   print: async (html, { width, height, margin }, fileName) => {
-    // iOS takes these margins. Android takes the page's CSS.
+    // iOS takes these margins. Android takes the page's CSS, and would follow the system's text size.
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    const { uri } = await printToFileAsync({ html, width, height, margins });
+    const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
     if (!uri) throw new Error("Printing ended without a file");
 
     const file = new File(uri);
