@@ -48,6 +48,10 @@ export async function browserRig(): Promise<Rig> {
     phone: {
       ...phone,
       region: () => navigator.language.match(/-([A-Z]{2})\b/)?.[1] ?? null,
+      onOnlineChange: (listener) => {
+        listener(world.isOnline);
+        return () => undefined;
+      },
       openUrl: async (url) => window.alert(`A phone would open ${decodeURIComponent(url)}`),
       openSettings: async () => window.alert("A phone would open its settings"),
     },

@@ -47,6 +47,9 @@ export const CONTROLS: Record<string, Control> = {
     options: ["06:30", "10:00", "14:00", "20:30", ...namesOf(JUMPS), "real"],
     apply: setTime,
   },
+  network: oneOf(["online", "offline"], ({ world }, state) => {
+    world.isOnline = state === "online";
+  }),
   location: setting("location", ["allow", "deny", "hang"]),
   position: oneOf(namesOf(POSITIONS), ({ world }, name) => {
     world.position = POSITIONS[name];
