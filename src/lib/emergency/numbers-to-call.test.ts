@@ -7,7 +7,7 @@ const THAI = { countryCode: "TH" };
 
 function offered({ ownNumber = null, region = "GB", ...location }) {
   const { main, beneath } = numbersToCall(
-    { ownNumber, region, location: { fixedAt: NOW, ...location } },
+    { ownNumber, region, location: { gps: "found", fixedAt: NOW, ...location } },
     NOW,
   );
   return [main, beneath].map((numbers) => numbers.map(({ number }) => number));
@@ -34,6 +34,18 @@ test("with nothing to go on it is 112", () => {
 
 test("with no GPS and a saved city abroad, both countries are offered", () => {
   expect(offered({ city: THAI })).toEqual([["999", "1669"], []]);
+});
+
+test("a city chosen since GPS went off is offered beside where GPS last was", () => {
+  expect(offered({ city: THAI, fix: { countryCode: "US" }, gps: "off" })).toEqual([
+    ["911", "1669"],
+    [],
+  ]);
+});
+
+test("with no signal for over a day, the place on Today is still offered", () => {
+  const lost = { mode: "gps", gps: "lost", fix: THAI, area: THAI, fixedAt: NOW - 25 * HOUR };
+  expect(offered(lost)).toEqual([["999", "1669"], []]);
 });
 
 test("with GPS, a saved city abroad is ignored", () => {

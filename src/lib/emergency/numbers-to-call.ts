@@ -1,4 +1,4 @@
-import { recentFix, type LocationSetting } from "../places/location-setting";
+import { activePlace, recentFix, type LocationSetting } from "../places/location-setting";
 import { countryName } from "../places/place";
 import { DAY } from "../time/durations";
 import { ambulanceNumber, hasAmbulanceNumber } from "./ambulance-number";
@@ -17,7 +17,7 @@ export function numbersToCall({ ownNumber, location, region }: Clues, now: numbe
   const local = likelyCountries(location, region, now).map(localNumber);
   if (ownNumber === null) return { main: local, beneath: [] };
   return {
-    main: [{ number: ownNumber, caption: "Your own" }],
+    main: [{ number: ownNumber, caption: "Set by you" }],
     beneath: local.filter(({ number }) => number !== ownNumber.replace(/ /g, "")),
   };
 }
@@ -28,15 +28,16 @@ function likelyCountries(
   now: number,
 ): (string | null)[] {
   const fix = recentFix(location, DAY, now);
-  if (fix?.countryCode) {
-    const { countryCode, neighbourCode } = fix;
-    const doesBorderMatter =
-      neighbourCode && ambulanceNumber(neighbourCode) !== ambulanceNumber(countryCode);
-    return doesBorderMatter ? [countryCode, neighbourCode] : [countryCode];
-  }
-  // A saved city abroad may be where the phone is, or only somewhere that was looked at.
-  const byCity = location.city?.countryCode;
-  return byCity && byCity !== region ? [region, byCity] : [region];
+  const likeliest = fix?.countryCode ?? region;
+
+  // Without GPS, a place abroad may be where the phone is, or only somewhere that was looked at.
+  const hasGps = fix?.countryCode && location.gps === "found";
+  const byPlace = activePlace(location)?.countryCode;
+  if (!hasGps && byPlace && byPlace !== likeliest) return [likeliest, byPlace];
+
+  const neighbour = fix?.neighbourCode;
+  const doesBorderMatter = neighbour && ambulanceNumber(neighbour) !== ambulanceNumber(likeliest);
+  return doesBorderMatter ? [likeliest, neighbour] : [likeliest];
 }
 
 function localNumber(countryCode: string | null): NumberToCall {
