@@ -23,6 +23,8 @@ const common = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each flow file loads the whole app, which would fill a single worker on a small machine.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       ...common,

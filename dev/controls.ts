@@ -61,7 +61,7 @@ export const CONTROLS: Record<string, Control> = {
   ),
   scenario: oneOf(namesOf(SCENARIOS), async (rig, name) => {
     await applyControls(rig, { sample: "empty", ...SCENARIOS[name].controls });
-    await SCENARIOS[name].play?.(runtimeFor(rig.services));
+    await SCENARIOS[name].play?.(runtimeFor(rig.services), rig.world);
   }),
 };
 
@@ -81,5 +81,7 @@ function setTime({ world, services }: Rig, value: string): void {
   const jump = JUMPS[value];
   const at = value.includes("T") ? Date.parse(value) : instantOf(dateKeyOf(services.now()), value);
   if (jump) world.clockShift += jump;
-  else world.clockShift = Number.isNaN(at) ? 0 : at - Date.now();
+  else if (value === "real") world.clockShift = 0;
+  else if (Number.isNaN(at)) console.warn(`"${value}" is not a time`);
+  else world.clockShift = at - Date.now();
 }

@@ -5,8 +5,12 @@ import type { Runtime } from "@/lib/runtime";
 import { MINUTE } from "@/lib/time/durations";
 import { addTypedReading } from "@/lib/weather/edit-readings";
 import { chooseJob, startShift } from "@/lib/work/edit-shift";
+import type { World } from "./world";
 
-type Scenario = { controls: Record<string, string>; play?: (app: Runtime) => void | Promise<void> };
+type Scenario = {
+  controls: Record<string, string>;
+  play?: (app: Runtime, world: World) => void | Promise<void>;
+};
 
 type Name = "tonight" | "warning" | "shift" | "recheck" | "hot-room" | "night-worker";
 
@@ -25,10 +29,10 @@ export const SCENARIOS: Record<Name, Scenario> = {
     },
   },
   recheck: {
-    controls: { weather: "hot", time: "14:00" },
-    play: (app) => {
-      const earlier = { ...app, now: () => app.now() - 31 * MINUTE };
-      saveCheckIn(earlier, { symptoms: ["headache", "dizziness"], trend: null, riskScore: 80 });
+    controls: { weather: "hot", time: "13:29" },
+    play: (app, world) => {
+      saveCheckIn(app, { symptoms: ["headache", "dizziness"], trend: null, riskScore: 84 });
+      world.clockShift += 31 * MINUTE;
     },
   },
   "hot-room": {

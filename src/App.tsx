@@ -7,6 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { CrashFallback } from "@/components/frame/Trouble";
 import { NowProvider } from "@/hooks/use-now";
+import { usePhoneEvents } from "@/hooks/use-phone-events";
 import { RuntimeContext } from "@/hooks/use-runtime";
 import { useStartUp } from "@/hooks/use-start-up";
 import { runtimeFor } from "@/lib/runtime";
@@ -38,6 +39,7 @@ export function App({ services }: { services: Services }): ReactNode {
 }
 
 function Start(): ReactNode {
+  usePhoneEvents();
   const { state, retry } = useStartUp();
   if (state === "starting") return null;
   if (state !== "ready") return <StartFaultScreen fault={state} onRetry={retry} />;

@@ -1,4 +1,3 @@
-import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useCallback, useEffect, useState } from "react";
 import { startUp, type StartFault } from "@/lib/start-up";
 import { useRuntime } from "./use-runtime";
@@ -14,8 +13,6 @@ export function useStartUp(): StartUp {
   );
 
   useEffect(start, [start]);
-  useEffect(() => app.phone.onActiveChange((isActive) => focusManager.setFocused(isActive)), [app]);
-  useEffect(() => app.phone.onOnlineChange((isOnline) => onlineManager.setOnline(isOnline)), [app]);
 
   return { state, retry: start };
 }

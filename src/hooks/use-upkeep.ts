@@ -1,6 +1,6 @@
 import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { openToday } from "@/lib/diary/open-today";
+import { catchUpDiary } from "@/lib/diary/catch-up-diary";
 import { activePlace } from "@/lib/places/location-setting";
 import { replan } from "@/lib/reminders/replan";
 import { MINUTE } from "@/lib/time/durations";
@@ -18,7 +18,7 @@ export function useUpkeep(): void {
   const app = useRuntime();
   const quarter = Math.floor(useNow() / QUARTER_HOUR);
   const place = useSetting("location", activePlace);
-  const { mutate: catchUp } = useAction(openToday, "Couldn't update the diary");
+  const { mutate: catchUp } = useAction(catchUpDiary, "Couldn't update the diary");
   useAutomaticRefresh();
 
   useEffect(() => catchUp(), [catchUp, quarter, place]);

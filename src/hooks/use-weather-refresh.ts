@@ -25,7 +25,9 @@ export function useAutomaticRefresh(): void {
 export function useManualRefresh(): { refreshing: boolean; onRefresh: () => void } {
   const { queryKey } = useRefreshQuery();
   const { isPending, mutate } = useAction(async (app) => {
-    app.queryClient.setQueryData(queryKey, await refreshWeather(app, { force: true }));
+    const outcome = await refreshWeather(app, { force: true });
+    app.queryClient.setQueryData(queryKey, outcome);
+    if (outcome === "unreachable") app.feedback.errorToast("Couldn't get the weather");
   }, "Couldn't save the weather");
   return { refreshing: isPending, onRefresh: mutate };
 }

@@ -1,5 +1,4 @@
 import type { QueryKey } from "@tanstack/react-query";
-
 import type { Coordinates } from "./places/place";
 import type { DateKey } from "./time/local-time";
 

@@ -1,6 +1,6 @@
 import pTimeout from "p-timeout";
 import { findDay } from "./db/days";
-import { openToday } from "./diary/open-today";
+import { catchUpDiary } from "./diary/catch-up-diary";
 import { NewerVersionError } from "./newer-version-error";
 import { isOnboarded } from "./profile/profile";
 import type { Runtime } from "./runtime";
@@ -19,7 +19,7 @@ export function startUp(app: Runtime): Promise<"ready" | StartFault> {
     try {
       const hasUser = isOnboarded(app.settings.profile.getState());
       // Only the day's first launch has anything to write before Today can be drawn.
-      if (hasUser && !findDay(app.db, dateKeyOf(app.now()))) openToday(app);
+      if (hasUser && !findDay(app.db, dateKeyOf(app.now()))) catchUpDiary(app);
       return "ready";
     } catch (error) {
       return faultOf([error], "diary");

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ReadingSheetHost } from "@/components/heat/EnterReadingButton";
+import { ReadingSheetHost } from "@/components/heat/ReadingSheetHost";
 import { Deferred } from "@/components/ui/Deferred";
 import { useUpkeep } from "@/hooks/use-upkeep";
 import { AboutScreen } from "@/screens/about";

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { Screen } from "@/components/frame/Screen";
+import { HowTheScoreWorks } from "@/components/heat/HowTheScoreWorks";
 import { Card, CardTitle } from "@/components/ui/Card";
 import { Points } from "@/components/ui/Points";
 import { Text } from "@/components/ui/Text";
 import { useRuntime } from "@/hooks/use-runtime";
-import { HOW_THE_SCORE_WORKS } from "@/lib/heat/heat-wording";
 
 const PRIVACY = [
   "There is no account, no server and no tracking.",
@@ -34,10 +34,7 @@ export function AboutScreen(): ReactNode {
           This is guidance, not diagnosis. If you feel ill, get help, whatever the score says.
         </Text>
       </Card>
-      <Card>
-        <CardTitle icon="layers" title="How the score works" />
-        <Text>{HOW_THE_SCORE_WORKS}</Text>
-      </Card>
+      <HowTheScoreWorks />
       <Card>
         <CardTitle icon="lock" title="Privacy" />
         <Points points={PRIVACY} />

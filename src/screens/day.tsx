@@ -23,7 +23,7 @@ export function DayScreen({ route }: ScreenProps<"Day">): ReactNode {
           <Text
             variant="small"
             ink="neutral"
-          >{`Highest temperature: ${originAndPlace(day.maxTempOrigin, day.maxTempPlace)}`}</Text>
+          >{`Temperature source: ${originAndPlace(day.maxTempOrigin, day.maxTempPlace)}`}</Text>
         ) : null}
         <AddDrinkButton label="Add a drink" dateKey={dateKey} />
       </Card>

@@ -17,8 +17,9 @@ export function EmergencyScreen({ route }: ScreenProps<"Emergency">): ReactNode 
       {route.params?.afterCheckIn ? (
         <ErrorText text="These signs need medical help. Call now." style={layout.centredText} />
       ) : null}
-      <FirstAid />
-      <WhereYouAre />
+      <FirstAid>
+        <WhereYouAre />
+      </FirstAid>
       <ContactCards />
       <Card>
         <CardTitle icon="umbrella" title="Find shade or a cool place" />

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { Screen } from "@/components/frame/Screen";
 import { AddDrinkButton } from "@/components/hydration/AddDrinkButton";
 import { DrinkList } from "@/components/hydration/DrinkList";
-
 import { WaterCard } from "@/components/hydration/WaterCard";
 import { WeekAndGoal } from "@/components/hydration/WeekAndGoal";
 import { Deferred } from "@/components/ui/Deferred";

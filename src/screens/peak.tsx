@@ -48,7 +48,7 @@ export function PeakScreen({ route }: ScreenProps<"Peak">): ReactNode {
           <Text variant="title">{formatRun(peak)}</Text>
           <RiskTag score={worst.score} />
         </View>
-        <Text>{labelAdvice(worst.score, false)}</Text>
+        <Text>{labelAdvice(worst.score, "forecast")}</Text>
         <Figures
           figures={[
             { name: "Hottest air", value: formatTemperature(maxTempC(peak), units) },

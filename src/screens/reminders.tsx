@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { TimeRow } from "@/components/forms/TimeRow";
 import { Screen } from "@/components/frame/Screen";
+import { AccessNotice } from "@/components/settings/AccessNotice";
 import { IntervalChoice } from "@/components/settings/IntervalChoice";
 import { NotificationSwitch } from "@/components/settings/NotificationSwitch";
 import { List } from "@/components/ui/List";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useAction } from "@/hooks/use-action";
+import { useNotificationAccess } from "@/hooks/use-notification-access";
 import { useSettings } from "@/hooks/use-settings";
 import { quietHours } from "@/lib/reminders/daily-hours";
 import { saveReminders } from "@/lib/reminders/edit-reminders";
@@ -13,18 +15,20 @@ import { saveReminders } from "@/lib/reminders/edit-reminders";
 export function RemindersScreen(): ReactNode {
   const setting = useSettings("reminders");
   const { mutate: save } = useAction(saveReminders);
+  const { status } = useNotificationAccess("water");
   const { waking, quiet } = setting;
   const { start, end } = quietHours(setting);
 
   return (
     <Screen title="Reminders">
+      {status === "denied" ? <AccessNotice kind="water" /> : null}
       <NotificationSwitch
         kind="water"
         detail="Only when you are behind your goal"
         value={setting.enabled}
         onChange={(enabled) => save({ enabled })}
       />
-      {setting.enabled ? (
+      {setting.enabled && status === "allowed" ? (
         <IntervalChoice
           value={setting.intervalHours}
           onChange={(intervalHours) => save({ intervalHours })}

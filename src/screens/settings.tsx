@@ -12,8 +12,10 @@ import { useSetting, useSettings } from "@/hooks/use-settings";
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
-  const { enabled, intervalHours } = useSettings("reminders");
+  const { enabled, intervalHours, heatWarnings } = useSettings("reminders");
   const canRemind = useNotificationAccess("water").status === "allowed";
+  const canWarn = useNotificationAccess("heat").status === "allowed";
+  const withoutWater = heatWarnings && canWarn ? "Heat only" : "Off";
   const location = useSetting("location", ({ mode, city }) =>
     mode === "gps" ? "GPS" : (city?.placeName ?? "Not set"),
   );
@@ -31,7 +33,7 @@ export function SettingsScreen(): ReactNode {
         <Row
           icon="bell"
           title="Reminders"
-          value={enabled && canRemind ? `Every ${intervalHours} h` : "Off"}
+          value={enabled && canRemind ? `Every ${intervalHours} h` : withoutWater}
           onPress={() => navigation.navigate("Reminders")}
         />
       </List>

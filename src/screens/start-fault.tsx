@@ -14,7 +14,8 @@ const FAULTS: Record<StartFault, { title: string; text: string; reset?: Reset }>
     text: "Nothing has been deleted. Try again, or restart your phone.",
     reset: {
       label: "Reset settings",
-      warning: "Only the settings that can't be read are erased. Your diary stays.",
+      warning:
+        "Only what can't be read is erased, so check your profile and contacts afterwards. Your diary stays.",
       run: resetUnreadableSettings,
     },
   },

@@ -16,6 +16,7 @@ import { useSetting } from "@/hooks/use-settings";
 import { useManualRefresh } from "@/hooks/use-weather-refresh";
 import { daytimePoints, type ForecastDay } from "@/lib/heat/hours";
 import { personalPoints } from "@/lib/heat/risk-score";
+import { isTyped } from "@/lib/weather/reading";
 
 const DAYS: Record<ForecastDay, string> = { today: "Today", tomorrow: "Tomorrow" };
 
@@ -23,14 +24,12 @@ export function TimelineScreen(): ReactNode {
   const now = useNow();
   const heat = useHeat();
   const refresh = useManualRefresh();
-  const points = useSetting("profile", personalPoints);
+  const personal = useSetting("profile", personalPoints);
   const [chosenDay, setChosenDay] = useState<ForecastDay>("today");
 
   const hasForecast = (day: ForecastDay): boolean => daytimePoints(heat.hours, now, day).length > 0;
   const day = hasForecast("tomorrow") ? chosenDay : "today";
-  const typed = useReadings(useToday()).filter(
-    (reading) => day === "today" && reading.origin !== "weather",
-  );
+  const typed = useReadings(useToday()).filter((reading) => day === "today" && isTyped(reading));
 
   return (
     <Screen title="Timeline" refreshControl={<RefreshControl {...refresh} />}>
@@ -39,7 +38,7 @@ export function TimelineScreen(): ReactNode {
       ) : null}
       {hasForecast(day) ? <OfflineBanner readings={heat.readings} /> : null}
       <DayOutlook heat={heat} day={day} typed={typed} />
-      <ReadingList title="Your readings" readings={typed} personalPoints={points} />
+      <ReadingList title="Your readings" readings={typed} personalPoints={personal} />
       {hasForecast(day) ? null : <NoWeather hasPlace={heat.place !== null} />}
       <Deferred>
         <List>

@@ -6,8 +6,10 @@ import { Text } from "@/components/ui/Text";
 import { RunningShift } from "@/components/work/RunningShift";
 import { ShiftPlanner } from "@/components/work/ShiftPlanner";
 import { useAction } from "@/hooks/use-action";
+import { useHeat } from "@/hooks/use-heat";
 import { useNow } from "@/hooks/use-now";
 import { useSetting, useSettings } from "@/hooks/use-settings";
+import { BAND_START } from "@/lib/heat/risk-label";
 import { clockTimeOf } from "@/lib/time/local-time";
 import { endShift } from "@/lib/work/edit-shift";
 import { recentStop, runningShift } from "@/lib/work/shift";
@@ -26,6 +28,7 @@ function WorkGuidance(): ReactNode {
   const now = useNow();
   const work = useSettings("work");
   const isCovered = useSetting("profile", isCoveredByTable);
+  const isMild = useHeat().readings.every(({ score }) => score < BAND_START.Moderate);
   const acknowledge = useAction(endShift);
   const shift = runningShift(work, now);
   const stoppedAt = recentStop(work, now);
@@ -35,7 +38,7 @@ function WorkGuidance(): ReactNode {
       <StateMessage
         icon="umbrella"
         tone="high"
-        title="Avoid work in this heat"
+        title={isMild ? "Avoid work when it is hot" : "Avoid work in this heat"}
         text="Work and rest times aren't safe for anyone under 18, 65+ or heat-sensitive. Leave physical work for cool hours, and ask a doctor if you can't."
       />
     );
@@ -46,7 +49,7 @@ function WorkGuidance(): ReactNode {
         icon="alert-octagon"
         tone="extreme"
         title="Stop work now"
-        text={`Your shift was ended at ${clockTimeOf(stoppedAt)}. ${STOP_WORK_ADVICE}`}
+        text={`Your shift was ended at ${clockTimeOf(stoppedAt)}: it is too hot for ${work.workload} work where you are. ${STOP_WORK_ADVICE}`}
       >
         <Button grow label="I have stopped" onPress={acknowledge.mutate} />
       </StateMessage>

@@ -27,7 +27,7 @@ export const typeScale = StyleSheet.create({
 
 /** Arrangements that recur. Those that wrap let large text push things onto a new line. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   stack: { gap: space.md },
   tightStack: { gap: space.xs },
   row: { flexDirection: "row", alignItems: "center", gap: space.md },

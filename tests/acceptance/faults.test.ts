@@ -129,6 +129,13 @@ describe.each([
   });
 });
 
+test("a corrupt log of notifications keeps nobody out", async () => {
+  const phone = await phoneWithADrink();
+  phone.stored.set("noonshade.planLog", "{");
+  await relaunch(phone);
+  expect(textOf("water-total")).toBe("500 ml");
+});
+
 test("Try again opens the diary once the fault has passed", async () => {
   const phone = await phoneWithADrink();
   phone.failingSql = /PRAGMA/;

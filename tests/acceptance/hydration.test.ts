@@ -102,7 +102,7 @@ describe("editing a drink", () => {
 
   test("moves it to another day", async () => {
     await editGlass();
-    await choose("Yesterday");
+    await choose("Thu");
     await tap("Save");
     expect(button("Yesterday, 250 of 2450 ml goal")).toBeVisible();
     expect(button("Today, No drinks logged")).toBeVisible();

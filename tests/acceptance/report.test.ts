@@ -56,11 +56,17 @@ test("it carries the name that was typed", async () => {
   expect(lastReport(phone)).toContain("Ana &amp; Jo");
 });
 
-test("a failure gives a toast, and Retry shares the report", async () => {
+test("a failure gives a toast", async () => {
   const phone = await openExport();
   phone.reports.print.mockRejectedValueOnce(new Error("Out of space"));
   await tap("Create PDF");
   expect(phone.feedback.errorToast).toHaveBeenCalledWith("Couldn't create report");
+});
+
+test("Retry after a failure shares the report", async () => {
+  const phone = await openExport();
+  phone.reports.print.mockRejectedValueOnce(new Error("Out of space"));
+  await tap("Create PDF");
   await tap("Retry");
   expect(phone.reports.share).toHaveBeenCalledTimes(1);
 });

@@ -1,16 +1,13 @@
 import { screen } from "@testing-library/react-native";
-import { stampOf } from "@/lib/time/local-time";
-import { TODAY, TOMORROW, YESTERDAY } from "../support/builders";
-import { newPhone, planned } from "../support/test-phone";
+import { TODAY, YESTERDAY } from "../support/builders";
 import {
   addContact,
   button,
   changeCity,
   choose,
-  launch,
   openApp,
+  openSetting,
   openTab,
-  pickTime,
   relaunch,
   resume,
   setClock,
@@ -19,13 +16,6 @@ import {
   turn,
   type,
 } from "../support/user";
-
-async function openSetting(name, conditions) {
-  const phone = await openApp(conditions);
-  await openTab("Settings");
-  await tap(new RegExp(`^${name}`));
-  return phone;
-}
 
 describe("the profile", () => {
   test("re-scores Today at once", async () => {
@@ -111,89 +101,9 @@ test("choosing GPS again after it was off brings the weather", async () => {
   expect(textOf("today-risk-label")).toBe("Low");
 });
 
-describe("reminders", () => {
-  const tomorrowsSlots = (phone) =>
-    planned(phone, "water")
-      .map(({ at }) => stampOf(at))
-      .filter(({ dateKey }) => dateKey === TOMORROW)
-      .map(({ time }) => time);
-  const waterSwitch = () => screen.getByRole("switch", { name: "Water reminders" });
-
-  test.each([
-    ["Water reminders", "water"],
-    ["Heat warnings", "heat"],
-  ])("turning off %s cancels them", async (name, kind) => {
-    const phone = await openSetting("Reminders");
-    expect(planned(phone, kind)).not.toEqual([]);
-    await turn(name, false);
-    expect(planned(phone, kind)).toEqual([]);
-  });
-
-  test("follow the interval", async () => {
-    const phone = await openSetting("Reminders");
-    await choose("4 h");
-    expect(tomorrowsSlots(phone)).toEqual(["08:00", "12:00", "16:00", "20:00"]);
-  });
-
-  test("follow the waking hours", async () => {
-    const phone = await openSetting("Reminders");
-    await pickTime("Up at", "04:30");
-    expect(tomorrowsSlots(phone)[0]).toBe("06:00");
-  });
-
-  test("keep out of quiet hours that are set apart", async () => {
-    const phone = await openSetting("Reminders");
-    await turn("Follow waking hours", false);
-    await pickTime("Quiet from", "13:00");
-    expect(tomorrowsSlots(phone)).toEqual(["08:00", "10:00", "12:00"]);
-  });
-
-  test("show the last slot that passed, and the next", async () => {
-    const phone = await openSetting("Reminders");
-    setClock("14:30");
-    await resume(phone);
-    expect(screen.getByText("Last: 14:00 · Next: 16:00")).toBeVisible();
-  });
-
-  test.each([
-    ["deny", /Water reminders can't be sent/],
-    ["blocked", /Water reminders are blocked/],
-  ])(
-    "with notifications set to %s, the toggle is disabled and says why",
-    async (notifications, reason) => {
-      await openSetting("Reminders", { notifications });
-      expect(waterSwitch()).toBeDisabled();
-      expect(screen.getByText(reason)).toBeVisible();
-    },
-  );
-
-  test("a blocked channel leads to the phone's settings", async () => {
-    const phone = await openSetting("Reminders", { notifications: "blocked" });
-    await tap("Open phone settings");
-    expect(phone.openSettings).toHaveBeenCalled();
-  });
-
-  test("permission is checked again on return", async () => {
-    const phone = await openSetting("Reminders", { notifications: "deny" });
-    phone.world.notifications = "allow";
-    await resume(phone);
-    expect(waterSwitch()).toBeEnabled();
-    expect(planned(phone, "water")).not.toEqual([]);
-  });
-
-  test("skipped in onboarding, they ask for permission when turned on", async () => {
-    const phone = await launch(newPhone());
-    for (const step of ["Get started", "Continue", "Skip for now", "Not now"]) await tap(step);
-    await openTab("Settings");
-    await tap("Reminders, Off");
-    await turn("Water reminders", true);
-    expect(planned(phone, "water")).not.toEqual([]);
-  });
-});
-
 test("an own emergency number has a way back to automatic", async () => {
   await openSetting("Number to call");
-  await type("Your own number", "15");
+  await type("Number to call instead", "15");
   await tap("Save");
   await tap("Number to call, 15");
   await tap("Back to automatic");

@@ -148,7 +148,7 @@ test("check 12: offline, Emergency shows first aid and dials the number that was
   const phone = await openApp({ isOnline: false });
   await openTab("Settings");
   await tap(/^Number to call/);
-  await type("Your own number", "4321");
+  await type("Number to call instead", "4321");
   await tap("Save");
   await tap("Emergency");
   await tap(/^Call emergency number 4321/);

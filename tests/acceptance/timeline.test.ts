@@ -28,10 +28,16 @@ test("tapping the peak opens its times and highest figures", async () => {
   expect(textOf("peak-detail")).toMatch(/11:00–19:00 90, Extreme.*42.8 °C.*12%.*10.3/);
 });
 
-test("Peak detail's factors add up, and it says when a cap cut them", async () => {
+test("Peak detail's factors add up to its score", async () => {
   await openTimeline({ profile: { ageBand: "65plus" } });
   await tap(/^Peak,/);
-  expect(textOf("score-breakdown")).toMatch(/\+80.*\+0.*\+10.*\+5 Your score 95.*capped at 80/);
+  expect(textOf("score-breakdown")).toMatch(/\+80.*\+0.*\+10.*\+5 Your score 95/);
+});
+
+test("Peak detail says when a cap cut the sum", async () => {
+  await openTimeline();
+  await tap(/^Peak,/);
+  expect(textOf("score-breakdown")).toContain("capped at 80");
 });
 
 test("a mild day has no significant peak", async () => {
@@ -67,9 +73,4 @@ test("with 48 hours it offers tomorrow", async () => {
 test("with only today's hours it doesn't", async () => {
   await openTimeline({ weather: "peak" });
   expect(screen.queryByText("Tomorrow")).toBeNull();
-});
-
-test("in the evening, Today warns of a hot night", async () => {
-  await openApp({ time: "20:30" });
-  expect(screen.getByText("No cooler than 29.4 °C before dawn")).toBeVisible();
 });

@@ -82,10 +82,15 @@ test("a cool room is shown, but an Extreme day outside leads", async () => {
   expect(textOf("today-other-readings")).toContain("Your indoor reading, 14:00");
 });
 
-test("a hot room gets advice on fans, and is never told to stay indoors", async () => {
+test("a hot room gets advice on fans", async () => {
   await openApp({ time: "14:00" });
   await enterReading({ temperature: "41", humidity: "40", where: "Indoors" });
   expect(screen.getByText(/Don't use a fan/)).toBeVisible();
+});
+
+test("someone in a hot room is never told to stay indoors", async () => {
+  await openApp({ time: "14:00" });
+  await enterReading({ temperature: "41", humidity: "40", where: "Indoors" });
   expect(screen.queryByText(/stay indoors/i)).toBeNull();
 });
 

@@ -23,6 +23,11 @@ async function reopenOffline(phone, time, date) {
   await relaunch(phone);
 }
 
+test("in the evening, Today warns of a hot night", async () => {
+  await openApp({ time: "20:30" });
+  expect(screen.getByText("No cooler than 29.4 °C before dawn")).toBeVisible();
+});
+
 describe("the cache", () => {
   test.each([
     ["10:14", 1],
@@ -73,6 +78,12 @@ describe("without a reply", () => {
     phone.world.weather = "mild";
     await tap("Retry");
     expect(textOf("today-risk-label")).toBe("Low");
+  });
+
+  test("a refresh that the user asked for says that it failed", async () => {
+    const phone = await openApp({ weather: "throw" });
+    await pullToRefresh();
+    expect(phone.feedback.errorToast).toHaveBeenCalledWith("Couldn't get the weather");
   });
 
   test("reconnecting brings it without a tap", async () => {

@@ -109,8 +109,8 @@ describe("a shift", () => {
   });
 
   test("shares the limit of 48 with the reminders", async () => {
-    const phone = await startExample();
-    expect(phone.notifications.planned.size).toBeLessThanOrEqual(48);
+    const phone = await startExample({ time: "07:00" });
+    expect(phone.notifications.planned.size).toBe(48);
   });
 
   test("survives closing the app", async () => {
@@ -157,6 +157,7 @@ describe("a shift", () => {
   test("has no timer at Normal", async () => {
     await startExample();
     await enterReading({ temperature: "75", humidity: "30" });
+    expect(screen.getByText("On shift")).toBeVisible();
     expect(screen.queryByRole("timer")).toBeNull();
   });
 
@@ -182,6 +183,7 @@ describe("a shift", () => {
   test("that the user ends leaves no alerts", async () => {
     const phone = await startExample();
     await tap("End shift");
+    await tap("End it");
     expect(alerts(phone)).toEqual([]);
   });
 

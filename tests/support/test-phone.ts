@@ -79,7 +79,9 @@ export function startProcess(phone, TimePicker) {
     ...phone,
     TimePicker,
     phone: {
-      ...phone,
+      openUrl: phone.openUrl,
+      openSettings: phone.openSettings,
+      hideSplash: phone.hideSplash,
       appVersion: "1.2.3",
       region: () => phone.region,
       onActiveChange: (listener) => subscribe(phone.activeListeners, listener),

@@ -100,6 +100,13 @@ export async function enterReading({ temperature, humidity, uv = "", where }) {
   await tap("Save");
 }
 
+export async function openSetting(name, conditions) {
+  const phone = await openApp(conditions);
+  await openTab("Settings");
+  await tap(new RegExp(`^${name}`));
+  return phone;
+}
+
 export async function changeCity(name) {
   await openTab("Settings");
   await tap(/^Location/);

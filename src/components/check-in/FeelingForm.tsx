@@ -29,25 +29,32 @@ export function FeelingForm({ onDone }: { onDone: (feeling: Feeling) => void }):
   const outcome = triage({ symptoms, trend });
   const needsTrend = isRecheck && dueAt <= now + MINUTE && trend === null && outcome === "cool";
 
-  const action = (
+  const trendChoice = (
+    <Choice
+      label="Since your last check-in"
+      options={TREND_NAMES}
+      value={trend}
+      onChange={setTrend}
+    />
+  );
+  const saveButton = (
     <Button
       large
       look={outcome === "call" ? "destructive" : "primary"}
-      label={needsTrend ? "First say if you are better" : ACTIONS[outcome]}
-      disabled={needsTrend}
+      label={ACTIONS[outcome]}
       onPress={() => onDone({ symptoms, trend })}
     />
   );
   return (
-    <FormScreen title="How do you feel?" action={action}>
-      {isRecheck ? (
-        <Choice
-          label="Since your last check-in"
-          options={TREND_NAMES}
-          value={trend}
-          onChange={setTrend}
-        />
-      ) : null}
+    <FormScreen
+      title="How do you feel?"
+      action={
+        <>
+          {isRecheck ? trendChoice : null}
+          {needsTrend ? null : saveButton}
+        </>
+      }
+    >
       <SymptomList
         title="Danger signs"
         symptoms={URGENT_SYMPTOMS}

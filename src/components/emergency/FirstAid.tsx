@@ -14,7 +14,8 @@ import { layout, radius, space, useColors, type Tone } from "@/theme";
 
 const SIGNS_WIDTH = 165;
 
-export function FirstAid(): ReactNode {
+/** Its children come straight after the steps for heat stroke. */
+export function FirstAid({ children }: { children?: ReactNode }): ReactNode {
   return (
     <>
       <View style={layout.wrap}>
@@ -38,6 +39,7 @@ export function FirstAid(): ReactNode {
         <CardTitle icon="alert-octagon" tone="extreme" title="For heat stroke" />
         <Points numbered tone="extreme" points={STROKE_STEPS} />
       </Card>
+      {children}
       <ExhaustionSteps />
     </>
   );

@@ -41,7 +41,7 @@ export function NoWeather({ hasPlace }: { hasPlace: boolean }): ReactNode {
     <StateMessage
       icon="cloud-off"
       title="Weather unavailable"
-      text="Type the temperature and humidity to get your score."
+      text="Noonshade can still score a reading from your own thermometer."
     >
       <EnterReadingButton look="primary" />
       <Button grow look="soft" label="Retry" onPress={onRefresh} />

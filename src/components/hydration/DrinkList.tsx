@@ -6,7 +6,7 @@ import { useAction } from "@/hooks/use-action";
 import { useDrinks } from "@/hooks/use-diary";
 import { useUnits } from "@/hooks/use-settings";
 import type { Drink } from "@/lib/hydration/drink";
-import { editDrink, removeDrink, restoreDrink } from "@/lib/hydration/edit-drinks";
+import { editDrink, removeDrink, saveDrink } from "@/lib/hydration/edit-drinks";
 import type { DateKey } from "@/lib/time/local-time";
 import { formatVolume } from "@/lib/units";
 import { DrinkRow } from "./DrinkRow";
@@ -26,7 +26,7 @@ export function DrinkList({ title, dateKey }: { title: string; dateKey: DateKey 
     setDeleted(drink);
   }, "Couldn't delete that drink");
   const restore = useAction((app, drink: Drink) => {
-    restoreDrink(app, drink);
+    saveDrink(app, drink);
     setDeleted(null);
   }, "Couldn't undo that");
 

@@ -24,6 +24,7 @@ export const DrinkRow = memo(function DrinkRow({ onEdit, onDelete, ...drink }: P
       }
     />
   );
+  // Setting up the gestures takes longer than drawing the whole tab, so it comes second.
   return (
     <Deferred meanwhile={row}>
       <SwipeToDelete onDelete={remove}>{row}</SwipeToDelete>

@@ -12,7 +12,7 @@ import { useUnits } from "@/hooks/use-settings";
 import { measureText } from "@/lib/forms/measure-field";
 import { DRINK_AMOUNT } from "@/lib/hydration/drink";
 import { drinkForm, type DrinkDetails } from "@/lib/hydration/drink-form";
-import { dayName } from "@/lib/time/time-wording";
+import { formatDate } from "@/lib/time/time-wording";
 import { weekEnding } from "@/lib/time/week";
 
 type Props = {
@@ -39,7 +39,7 @@ export function DrinkSheet({ initial, ...sheet }: Props): ReactNode {
   const days = Object.fromEntries(
     weekEnding(today)
       .reverse()
-      .map((dateKey) => [dateKey, dayName(dateKey, today)]),
+      .map((dateKey) => [dateKey, dateKey === today ? "Today" : formatDate(dateKey, "weekday")]),
   );
 
   return (

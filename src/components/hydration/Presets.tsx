@@ -9,8 +9,8 @@ import { layout } from "@/theme";
 
 export function Presets(): ReactNode {
   const offered = servings(useSetting("profile", (profile) => profile.cupMl));
-  // Equal widths, for as long as the labels fit them.
-  const cell = { flexGrow: 1, minWidth: `${88 / offered.length}%` } as const;
+  // Three across, or two by two with a cup, for as long as the labels fit.
+  const cell = { flexGrow: 1, minWidth: offered.length === 3 ? "30%" : "48%" } as const;
   return (
     <View style={layout.wrap}>
       {offered.map((serving) => (

@@ -4,6 +4,7 @@ import { useAction } from "@/hooks/use-action";
 import { useRecentDrinks } from "@/hooks/use-diary";
 import { useNow, useToday } from "@/hooks/use-now";
 import { useUnits } from "@/hooks/use-settings";
+import { servingName } from "@/lib/hydration/drink";
 import { removeDrink } from "@/lib/hydration/edit-drinks";
 import { isDrinkingTooFast, MAX_ML_AN_HOUR } from "@/lib/hydration/progress";
 import { isWithin, MINUTE } from "@/lib/time/durations";
@@ -28,7 +29,7 @@ export function RecentDrinkNotices(): ReactNode {
         <Notice
           icon="check"
           tone="neutral"
-          text={`Added ${formatVolume(last.amountMl, units)}${otherDay}`}
+          text={`Added ${servingName(last, units)}${otherDay}`}
           action={{ label: "Undo", onPress: () => undo.mutate(last) }}
         />
       ) : null}

@@ -2,13 +2,14 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { useAction } from "@/hooks/use-action";
+import { useOpenSettings } from "@/hooks/use-open-settings";
 import { chooseCity, chooseGps } from "@/lib/places/locate";
 import { CitySearch } from "./CitySearch";
 
 export function PlacePicker({ onDone }: { onDone: () => void }): ReactNode {
   const gps = useAction(chooseGps, "Couldn't use location");
   const city = useAction(chooseCity);
-  const openSettings = useAction((app) => app.phone.openSettings(), "Couldn't open settings");
+  const openSettings = useOpenSettings();
 
   const locate = (): void =>
     gps.mutate(undefined, {
@@ -30,7 +31,7 @@ export function PlacePicker({ onDone }: { onDone: () => void }): ReactNode {
         <Notice
           tone="high"
           text="Location is off or not allowed. Search for your city instead."
-          action={{ label: "Open phone settings", onPress: openSettings.mutate }}
+          action={openSettings}
         />
       ) : null}
       {gps.data === "lost" ? (

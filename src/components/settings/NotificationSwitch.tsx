@@ -34,7 +34,7 @@ export function NotificationSwitch({ kind, detail, value, onChange }: Props): Re
           onChange={change}
         />
       </List>
-      {isRefused ? <AccessNotice kind={kind} /> : null}
+      {status === "blocked" ? <AccessNotice kind={kind} /> : null}
     </>
   );
 }

@@ -68,11 +68,11 @@ export function OwnNumberSheet({
       <FormTextField
         control={form.control}
         name="ownNumber"
-        label="Your own number"
+        label="Number to call instead"
         {...PHONE_FIELD}
       />
       <Text ink="neutral">
-        Without one, Noonshade offers the ambulance number of the country you are in.
+        Such as a site medic's. Leave it empty for the ambulance number of the country you are in.
       </Text>
       {ownNumber ? (
         <Button

@@ -73,7 +73,6 @@ export function GraphDrawing({
       />
       {nowTime ? (
         <Path
-          testID="graph-now"
           d={`M${x(nowTime)} ${y(MAX_SCORE)}V${y(0)}`}
           stroke={colors.mark.action}
           strokeWidth={2}

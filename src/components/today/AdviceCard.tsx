@@ -19,16 +19,14 @@ export function AdviceCard({ lead, heat }: Props): ReactNode {
   const navigation = useNavigation();
   const insight = outdoorInsight(heat.hours, heat.readings, useNow());
   const advice = lead.isFresh
-    ? labelAdvice(lead.score, lead.origin === "indoor")
+    ? labelAdvice(lead.score, lead.origin)
     : "This reading is over an hour old. The heat may have changed.";
 
   return (
     <Card>
       <OfflineBanner readings={heat.readings} />
       <View style={layout.tightStack}>
-        <Text testID="today-advice" variant="strong">
-          {advice}
-        </Text>
+        <Text variant="strong">{advice}</Text>
         <Text testID="today-insight" ink="neutral">
           {insight ?? "No forecast, so no safe hours to show."}
         </Text>

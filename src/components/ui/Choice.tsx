@@ -59,6 +59,7 @@ const useStyles = themedStyles((colors) => ({
   },
   option: {
     flexGrow: 1,
+    minWidth: "24%",
     maxWidth: "100%",
     justifyContent: "center",
     paddingHorizontal: space.md,

@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: space.md,
   },
-  text: { flexShrink: 1 },
+  text: { maxWidth: "100%" },
   accessory: { paddingRight: space.md },
 });

@@ -34,7 +34,7 @@ export function PlanCard({ job }: { job: Job }): ReactNode {
         <Notice
           icon="alert-triangle"
           tone={riskTone(score)}
-          text={`Your risk is ${formatScore(score)}. ${labelAdvice(score, reading.origin === "indoor")}`}
+          text={`Your risk is ${formatScore(score)}. ${labelAdvice(score, reading.origin)}`}
         />
       )}
       <Text>{isCaution ? STOP_WORK_ADVICE : drinkingAdvice(profile)}</Text>

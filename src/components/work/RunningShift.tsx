@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { EnterReadingButton } from "@/components/heat/EnterReadingButton";
 import { AccessNotice } from "@/components/settings/AccessNotice";
 import { Button } from "@/components/ui/Button";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Notice } from "@/components/ui/Notice";
 import { useAction } from "@/hooks/use-action";
 import { useNotificationAccess } from "@/hooks/use-notification-access";
@@ -17,6 +18,7 @@ import { PlanCard } from "./PlanCard";
 export function RunningShift({ shift }: { shift: Shift }): ReactNode {
   const { status, lacksExactAlarms } = useNotificationAccess("shift");
   const where = whereOf(shift.reading.origin);
+  const [isEnding, setIsEnding] = useState(false);
   const end = useAction(endShift, "Couldn't end the shift");
   const allow = useAction(
     (app) => app.notifications.openExactAlarmSettings(),
@@ -36,8 +38,17 @@ export function RunningShift({ shift }: { shift: Shift }): ReactNode {
       <Countdown shift={shift} />
       <View style={layout.wrap}>
         <EnterReadingButton where={where} />
-        <Button grow look="destructive" label="End shift" onPress={end.mutate} />
+        <Button grow look="destructive" label="End shift" onPress={() => setIsEnding(true)} />
       </View>
+      {isEnding ? (
+        <ConfirmSheet
+          title="End this shift?"
+          text="The countdown and its alerts will stop."
+          confirmLabel="End it"
+          onConfirm={end.mutate}
+          onClose={() => setIsEnding(false)}
+        />
+      ) : null}
       <PlanCard job={shift} />
       <JobChoices where={where} />
     </>

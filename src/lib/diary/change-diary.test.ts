@@ -6,7 +6,7 @@ import { replan } from "../reminders/replan";
 import { HOUR } from "../time/durations";
 import { dateKeyOf, daysAfter } from "../time/local-time";
 import { refreshWeather } from "../weather/refresh-weather";
-import { openToday } from "./open-today";
+import { catchUpDiary } from "./catch-up-diary";
 
 const today = () => dateKeyOf(Date.now());
 
@@ -33,7 +33,7 @@ const STEPS = {
   },
   passTime: ({ app, expected }, { hours }) => {
     jest.setSystemTime(Date.now() + hours * HOUR);
-    openToday(app);
+    catchUpDiary(app);
     for (const [id, { dateKey }] of expected)
       if (dateKey < daysAfter(today(), -6)) expected.delete(id);
   },

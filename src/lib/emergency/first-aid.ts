@@ -18,7 +18,7 @@ export function strokeSigns(units: Units): string[] {
 export const EXHAUSTION_SIGNS = [
   "Heavy sweat; cool, pale, clammy skin",
   "Headache, dizzy, weak or thirsty",
-  "Nausea, vomiting or cramps",
+  "Nausea or cramps. Call if vomiting",
   "Fast, weak pulse; little urine",
 ];
 

@@ -1,4 +1,5 @@
 import { formatTemperature, type Units } from "../units";
+import type { Origin } from "../weather/reading";
 import { riskLabel, type RiskLabel } from "./risk-label";
 import type { Conditions } from "./risk-score";
 
@@ -24,8 +25,8 @@ const INDOORS: Record<RiskLabel, string> = {
   Extreme: "This room is dangerous. Get to a cooler room or building now.",
 };
 
-export function labelAdvice(score: number, indoors: boolean): string {
-  return (indoors ? INDOORS : OUTDOORS)[riskLabel(score)];
+export function labelAdvice(score: number, origin: Origin): string {
+  return (origin === "indoor" ? INDOORS : OUTDOORS)[riskLabel(score)];
 }
 
 /** Dangers that a score under 50 can hide. */

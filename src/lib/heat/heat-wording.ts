@@ -7,10 +7,12 @@ import type { Factor } from "./score-breakdown";
 // The Weather Service's chart ends here, and its formula means little beyond.
 const CHART_END_C = 58;
 
-export const HOW_THE_SCORE_WORKS =
-  "The risk score runs from 0 to 100: up to 80 points from the heat index (air temperature and " +
-  "humidity), up to 10 from UV, and 5 each for being under 18 or 65+, a heat-sensitive condition " +
-  "and high activity. 0–24 is Low, 25–49 Moderate, 50–74 High and 75–100 Extreme.";
+export const HOW_THE_SCORE_WORKS = [
+  "The risk score takes up to 80 points from the heat index (air temperature and humidity).",
+  "UV adds up to 10.",
+  "Being under 18 or 65+, a heat-sensitive condition and high activity add 5 each.",
+  "0–24 is Low, 25–49 Moderate, 50–74 High and 75–100 Extreme.",
+];
 
 export function formatFeelsLike(feelsLikeC: number, units: Units): string {
   const degrees = round(TEMPERATURE[units].fromMetric(Math.min(feelsLikeC, CHART_END_C)));

@@ -10,7 +10,7 @@ import { isSameTime, type DrinkDetails } from "./drink-form";
 /** Logs a drink, now unless it has a stamp. One with an id is logged once, however often it comes. */
 export function logDrink(app: Runtime, drink: Serving & Partial<Drink>): void {
   const now = app.now();
-  restoreDrink(app, { id: nanoid(), loggedAt: now, ...stampOf(now), ...drink });
+  saveDrink(app, { id: nanoid(), loggedAt: now, ...stampOf(now), ...drink });
   void dismissNotifications(app, "water");
 }
 
@@ -35,7 +35,7 @@ export function removeDrink(app: Runtime, drink: Drink): void {
   changeDiary(app, "drinks", [drink.dateKey], () => deleteDrink(app.db, drink.id));
 }
 
-export function restoreDrink(app: Runtime, drink: Drink): void {
+export function saveDrink(app: Runtime, drink: Drink): void {
   changeDiary(app, "drinks", [drink.dateKey], () => insertDrink(app.db, drink));
 }
 

@@ -53,6 +53,15 @@ test("more heat never lowers the goal", () => {
   );
 });
 
+test("the step called rounding is no more than rounding", () => {
+  fc.assert(
+    fc.property(anyProfile, anyRisk, (profile, maxRisk) => {
+      const rounding = goalSteps(profile, day({ maxRisk })).find(({ name }) => name === "Rounding");
+      expect(Math.abs(rounding?.ml ?? 0)).toBeLessThanOrEqual(26);
+    }),
+  );
+});
+
 test("the steps shown add up to the goal", () => {
   fc.assert(
     fc.property(anyProfile, anyRisk, anyProgress, (profile, maxRisk, soFar) => {

@@ -45,18 +45,14 @@ function matchingRows(list: CityList, { name, areas }: Query): number[] {
   });
 
   const whole = starting.filter((row) => list.keys[row] === name);
-  const isLarge = (row: number): boolean => row < list.otherKeys.length;
-  const ranked =
+  // Only large places have other names listed.
+  const largeAndWhole = whole.filter((row) => row < list.otherKeys.length);
+  const largestStarting = starting.slice(0, MAX_RESULTS / 2);
+  const tiers =
     name.length < WHOLE_NAME_FROM_LENGTH
-      ? [
-          ...whole.filter(isLarge),
-          ...starting.slice(0, MAX_RESULTS / 2),
-          ...whole,
-          ...starting,
-          ...alsoCalled,
-        ]
-      : [...whole.filter(isLarge), ...alsoCalled, ...whole, ...starting];
-  return [...new Set(ranked)].filter((row) => areas.every((area) => liesIn(list, row, area)));
+      ? [largeAndWhole, largestStarting, whole, starting, alsoCalled]
+      : [largeAndWhole, alsoCalled, whole, starting];
+  return [...new Set(tiers.flat())].filter((row) => areas.every((area) => liesIn(list, row, area)));
 }
 
 function liesIn(list: CityList, row: number, area: string): boolean {

@@ -10,12 +10,7 @@ const inHours = (hours, kind = "water") => ({
 });
 
 function fit(wanted, access) {
-  return fitPlan(
-    wanted,
-    { allowed: true, blockedKinds: [], exactAlarms: true, ...access },
-
-    NOW,
-  );
+  return fitPlan(wanted, { allowed: true, blockedKinds: [], exactAlarms: true, ...access }, NOW);
 }
 
 const SIXTY_REMINDERS = Array.from({ length: 60 }, (_, index) => inHours(index + 1));

@@ -11,7 +11,6 @@ const MAX_LATENESS = HOUR;
 export function fitPlan(
   wanted: PlannedNotification[],
   access: NotificationAccess,
-
   now: number,
 ): PlannedNotification[] {
   if (!access.allowed) return [];

@@ -34,7 +34,7 @@ test("heat that is first forecast with under an hour to go is warned of at once"
   expect(warnings("12:00", [80], { now: "11:10" })).toEqual(["11:11 Extreme heat risk from 12:00"]);
 });
 
-test("heat that began hours ago brings no new warning", () => {
+test("the warning for heat that began hours ago stays in the past", () => {
   expect(warnings("10:00", [60, 60, 60, 60], { now: "13:10" })).toEqual([
     "09:00 High heat risk from 10:00",
   ]);

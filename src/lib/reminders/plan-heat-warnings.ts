@@ -53,7 +53,7 @@ function warning(
     kind: "heat",
     at,
     title: `${label} heat risk ${when}`,
-    body: labelAdvice(BAND_START[label], false),
+    body: labelAdvice(BAND_START[label], "forecast"),
   };
 }
 

@@ -43,7 +43,11 @@ test("a risk from an indoor reading is marked so", () => {
 });
 
 test("only today is marked as unfinished", () => {
-  expect(html({ days: [day({ dateKey: YESTERDAY }), day()] }).match(/unfinished/g)).toHaveLength(1);
+  expect(
+    html({ days: [day({ dateKey: YESTERDAY }), day()] }).match(
+      /[\w ]+(?=<small>Today, unfinished)/g,
+    ),
+  ).toEqual(["Fri 2 Jul"]);
 });
 
 test("a day over a fluid limit stands out", () => {

@@ -23,7 +23,7 @@ export function reportHtml(report: Report): string {
       <p>Temperatures are of the air, not the body. “Forecast” figures were predicted, “Weather”
       ones reported for the place, and “Typed” ones entered by the user. They don't show where the
       person spent the day. Water is what was logged; the goal is the app's estimate.</p>
-      <p>${HOW_THE_SCORE_WORKS}</p>
+      <p>${HOW_THE_SCORE_WORKS.join(" ")}</p>
       <p><b>This report is not medical advice or a diagnosis.</b></p>
     </footer>
   </body>

@@ -20,6 +20,7 @@ export type SettingsState = {
 export type Settings = { [Name in keyof SettingsState]: SavedStore<SettingsState[Name]> };
 
 export function createSettings(storage: SettingsStorage, region: string | null): Settings {
+  const planLog = createSavedStore(storage, "planLog", planLogSchema, { entries: [] });
   return {
     profile: createSavedStore(storage, "profile", profileSchema, {
       id: null,
@@ -48,7 +49,11 @@ export function createSettings(storage: SettingsStorage, region: string | null):
       heatWarnings: true,
       permissionAsked: false,
     }),
-    planLog: createSavedStore(storage, "planLog", planLogSchema, { entries: [] }),
+    planLog: {
+      ...planLog,
+      // It is only bookkeeping, so an unreadable one is started again and keeps nobody out.
+      load: () => planLog.load().catch(() => planLog.clear().then(planLog.load)),
+    },
     emergency: createSavedStore(storage, "emergency", emergencySchema, {
       ownNumber: null,
       contacts: [],

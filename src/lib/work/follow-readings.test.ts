@@ -75,5 +75,7 @@ test("hotter, newer weather does", () => {
 });
 
 test("the shift ends if the profile changes to one that the table doesn't cover", () => {
-  expect(follow(103, [], "10:10", { ...ADULT, heatSensitive: true }).work.shift).toBeNull();
+  expect(
+    follow(103, [reading("10:00", 103)], "10:10", { ...ADULT, heatSensitive: true }).work.shift,
+  ).toBeNull();
 });

@@ -50,7 +50,7 @@ export function followReadings(
 
   const changed = withNewPlan(shift, job, now);
   const score = riskScore(reading, profile);
-  const advice = isSafe(score) ? "" : ` ${labelAdvice(score, reading.origin === "indoor")}`;
+  const advice = isSafe(score) ? "" : ` ${labelAdvice(score, reading.origin)}`;
   const body = periodInstruction(periodAt(changed, now)) + advice;
   return {
     work: { shift: changed },

@@ -1,14 +1,21 @@
 import { z } from "zod/v3";
 import { HOUR, isWithin, MINUTE } from "../time/durations";
 import { FRESH_FOR } from "../weather/current-readings";
-import { workRest, type Sun, type Workload, type WorkPlan } from "./work-rest";
+import {
+  SUN_LEVELS,
+  WORKLOADS,
+  workRest,
+  type Sun,
+  type Workload,
+  type WorkPlan,
+} from "./work-rest";
 
 const LONGEST_SHIFT = 12 * HOUR;
 const STOP_SHOWN_FOR = 3 * HOUR;
 
 const jobSchema = z.object({
-  workload: z.enum(["light", "moderate", "heavy"]),
-  sun: z.enum(["full", "cloudy", "shade"]),
+  workload: z.enum(WORKLOADS),
+  sun: z.enum(SUN_LEVELS),
 });
 
 export const shiftReadingSchema = z.object({

@@ -2,8 +2,11 @@ import type { RiskProfile } from "../heat/risk-score";
 import { round } from "../numbers";
 import { toFahrenheit } from "../units";
 
-export type Sun = "full" | "cloudy" | "shade";
-export type Workload = "light" | "moderate" | "heavy";
+export const SUN_LEVELS = ["full", "cloudy", "shade"] as const;
+export const WORKLOADS = ["light", "moderate", "heavy"] as const;
+
+export type Sun = (typeof SUN_LEVELS)[number];
+export type Workload = (typeof WORKLOADS)[number];
 type Air = { tempC: number; humidityPct: number };
 
 export type WorkPlan =

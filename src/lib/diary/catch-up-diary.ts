@@ -5,7 +5,7 @@ import { oldestDayKept } from "../time/week";
 import { changeDiary } from "./change-diary";
 
 /** Drops what is over a week old, and works out today's maxima and goal from what is stored. */
-export function openToday(app: Runtime): void {
+export function catchUpDiary(app: Runtime): void {
   const today = dateKeyOf(app.now());
   changeDiary(app, "heat", [today], () => deleteBefore(app.db, oldestDayKept(today)));
 }
