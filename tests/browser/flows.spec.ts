@@ -15,7 +15,8 @@ test("a new user gets from onboarding to the peak of the Phoenix day", async ({ 
 test("with the weather failing, a typed reading gives a score", async ({ page, tap }) => {
   await page.goto("/?sample=empty&weather=throw");
   await tap("Enter a reading");
-  await page.getByLabel("Air temperature").fill("34");
+  await expect(page.getByLabel("Air temperature")).toBeFocused();
+  await page.keyboard.type("34");
   await page.getByLabel("Humidity").fill("40");
   await page.getByLabel("UV index").fill("7");
   await tap("Save");
@@ -35,6 +36,8 @@ test("dragging a drink to the left deletes it", async ({ page, tap }) => {
   await page.goto("/?sample=empty&time=10:00");
   await tap("Add 250 ml");
   await page.getByTestId("tab-hydration").click();
+  // The row is drawn a moment before it can be swiped.
+  await page.getByText("Delete", { exact: true }).waitFor({ state: "attached" });
   const { y } = await page.getByTestId("drink-row").boundingBox();
   await page.mouse.move(280, y + 20);
   await page.mouse.down();
