@@ -23,6 +23,16 @@ test("with the weather failing, a typed reading gives a score", async ({ page, t
   await expect(page.getByLabel("Heat risk 64, High")).toBeVisible();
 });
 
+test("a field chosen while its sheet is still appearing keeps the focus", async ({ page, tap }) => {
+  await page.goto("/?sample=empty&weather=throw");
+  await page.addStyleTag({ content: "* { animation-play-state: paused !important }" });
+  await tap("Enter a reading");
+  await page.getByLabel("Humidity").focus();
+  await page.evaluate(() => document.getAnimations().forEach((fade) => fade.finish()));
+  await page.getByRole("dialog").waitFor();
+  await expect(page.getByLabel("Humidity")).toBeFocused();
+});
+
 test("a drink survives a reload", async ({ page, tap }) => {
   await page.goto("/?sample=empty&time=10:00");
   await tap("Add 500 ml");

@@ -58,7 +58,7 @@ export function FormSheet<Fields extends FieldValues, Answers>({
   return (
     <Sheet
       title={title}
-      onShow={() => focusOn && form.setFocus(focusOn)}
+      focusFirstField={() => focusOn && form.setFocus(focusOn)}
       onClose={isDirty ? () => setIsLeaving(true) : onClose}
       actions={isLeaving ? leaveActions : saveActions}
     >

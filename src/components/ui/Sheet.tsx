@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { Modal, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,7 +8,8 @@ import { Text } from "./Text";
 
 type Props = {
   title: string;
-  onShow?: () => void;
+  /** Called once the sheet is up, unless the user has already chosen a field. */
+  focusFirstField?: () => void;
   onClose: () => void;
   /** Pinned below the content, and above the keyboard. */
   actions: ReactNode;
@@ -16,9 +17,13 @@ type Props = {
 };
 
 /** Open for as long as it is rendered. */
-export function Sheet({ title, onShow, onClose, actions, children }: Props): ReactNode {
+export function Sheet({ title, focusFirstField, onClose, actions, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasFocus = useRef(false);
+  const onShow = (): void => {
+    if (!hasFocus.current) focusFirstField?.();
+  };
   return (
     <Modal
       transparent
@@ -47,8 +52,15 @@ export function Sheet({ title, onShow, onClose, actions, children }: Props): Rea
             </Text>
             <IconButton icon="x" label="Close" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <View
+              onFocus={() => {
+                hasFocus.current = true;
+              }}
+              style={styles.content}
+            >
+              {children}
+            </View>
           </ScrollView>
           <View style={styles.actions}>{actions}</View>
         </View>
