@@ -101,6 +101,13 @@ test("a dangerous reading outdoors takes this hour out of the safe windows", asy
   expect(textOf("safe-windows")).toMatch(/06:00–10:00 Over.*11:00–21:00/);
 });
 
+test("an hour that a dangerous reading overruled is not offered as the lowest risk", async () => {
+  await openApp({ time: "06:10", profile: { ageBand: "65plus", heatSensitive: true } });
+  await enterReading({ temperature: "40", humidity: "40" });
+  await openTab("Timeline");
+  expect(textOf("safe-windows")).toContain("The lowest risk is at 07:00");
+});
+
 test("closing the sheet asks before it discards what was typed", async () => {
   await openApp();
   await tap("Enter a reading");

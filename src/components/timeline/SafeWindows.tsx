@@ -22,8 +22,9 @@ export function SafeWindows({
   readings: CurrentReading[];
 }): ReactNode {
   const now = useNow();
-  const windows = safeWindows(withoutOverruledHour(points, readings, now));
-  const lowest = lowestRiskHour(points);
+  const trusted = withoutOverruledHour(points, readings, now);
+  const windows = safeWindows(trusted);
+  const lowest = lowestRiskHour(trusted);
 
   return (
     <List title="Safe windows" testID="safe-windows">
